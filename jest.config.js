@@ -1,0 +1,32 @@
+const TRANSFORMED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@sayem314',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+];
+
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: ['**/*.test.ts?(x)'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+    transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+  };
+}
+
+module.exports = {
+  // The first render in a test file loads and transforms the whole app.
+  testTimeout: 120_000,
+  projects: [
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+    { displayName: 'scripts', roots: ['<rootDir>/scripts'], testMatch: ['**/*.test.ts'] },
+  ],
+};
