@@ -1,0 +1,91 @@
+import { resolveObservationTime } from './observationTime';
+import { parseBody, type MetarBody } from './parseBody';
+import { parseRemarks } from './parseRemarks';
+import { splitReports, type ReportText } from './splitReports';
+
+export const MAX_METAR_TEXT_LENGTH = 5000;
+
+export interface MetarReport extends MetarBody {
+  kind: 'report';
+  station: string;
+  observedAt: Date;
+  /** `visibility` comes from the "SFC VIS" remark, which replaces the body's (GI p. 26). */
+  isSurfaceVisibility: boolean;
+  isFreezingRainSensorOff: boolean;
+  remarksText: string;
+  /** The number of reports of `station` in the text; this one is the newest. */
+  reportCount: number;
+  /** Every station in the text. */
+  stations: string[];
+}
+
+export type MetarRefusalReason =
+  'empty' | 'tooLong' | 'forecast' | 'notMetar' | 'invalidTime' | 'severalStations';
+
+export interface MetarRefusal {
+  kind: 'refusal';
+  reason: MetarRefusalReason;
+  stations: string[];
+  temperatureC: null;
+  visibility: null;
+  weatherGroups: [];
+}
+
+export type DecodedMetar = MetarReport | MetarRefusal;
+
+function createRefusal(reason: MetarRefusalReason, stations: string[] = []): MetarRefusal {
+  return { kind: 'refusal', reason, stations, temperatureC: null, visibility: null, weatherGroups: [] };
+}
+
+/** A correction supersedes a report of the same time. Returns null if any time is invalid, as the order is then unknown. */
+function findNewestReport(reports: ReportText[], now: Date): (ReportText & { observedAt: Date }) | null {
+  let newestReport = null;
+  for (const report of reports) {
+    const observedAt = resolveObservationTime(report.timeGroup, now);
+    if (observedAt === null) return null;
+
+    const leadMs: number = newestReport ? observedAt.getTime() - newestReport.observedAt.getTime() : Infinity;
+    if (leadMs > 0 || (leadMs === 0 && report.isCorrection)) newestReport = { ...report, observedAt };
+  }
+  return newestReport;
+}
+
+/**
+ * Decodes the newest METAR or SPECI in `rawText`. Text with reports of several stations is refused until
+ * `selectedStation` names one of them. Never throws.
+ */
+export function decodeMetar(rawText: string, now: Date, selectedStation: string | null = null): DecodedMetar {
+  if (rawText.length > MAX_METAR_TEXT_LENGTH) return createRefusal('tooLong');
+  if (rawText.trim() === '') return createRefusal('empty');
+
+  const { reports, hasForecast } = splitReports(rawText);
+  if (reports.length === 0) return createRefusal(hasForecast ? 'forecast' : 'notMetar');
+
+  const stations = [...new Set(reports.map(({ station }) => station))];
+  const stationReports = reports.filter(
+    ({ station }) => stations.length === 1 || station === selectedStation,
+  );
+  if (stationReports.length === 0) return createRefusal('severalStations', stations);
+
+  const report = findNewestReport(stationReports, now);
+  if (report === null) return createRefusal('invalidTime', stations);
+
+  const body = parseBody(report.bodyText);
+  const remarks = parseRemarks(report.remarksText, body.visibility?.unit ?? 'SM');
+  // Fog is derived from the visibility, so a station reports it even when its weather sensor is off.
+  const hasObservedPrecipitation = body.precipitation.some(({ code }) => code !== 'FZFG');
+  return {
+    ...body,
+    kind: 'report',
+    station: report.station,
+    observedAt: report.observedAt,
+    visibility: remarks.surfaceVisibility ?? body.visibility,
+    isSurfaceVisibility: remarks.surfaceVisibility !== null,
+    unreadableGroups: [...body.unreadableGroups, ...remarks.unreadableGroups],
+    isWeatherMissing: body.isWeatherMissing || (remarks.isWeatherSensorOff && !hasObservedPrecipitation),
+    isFreezingRainSensorOff: remarks.isFreezingRainSensorOff,
+    remarksText: report.remarksText,
+    reportCount: stationReports.length,
+    stations,
+  };
+}

@@ -1,0 +1,28 @@
+import { getAgeMinutes, resolveObservationTime } from './observationTime';
+
+describe('resolveObservationTime', () => {
+  it.each([
+    ['on the same day', '091120', '2027-01-09T11:35Z', '2027-01-09T11:20Z'],
+    ['across a year end', '312350', '2027-01-01T00:10Z', '2026-12-31T23:50Z'],
+    ['across the end of February', '282350', '2027-03-01T00:10Z', '2027-02-28T23:50Z'],
+    ['before a month without that day', '301200', '2027-03-01T00:10Z', '2027-01-30T12:00Z'],
+    ['issued minutes before a month starts', '010000', '2027-01-31T23:55Z', '2027-02-01T00:00Z'],
+    ['in the previous month when it is hours ahead', '091500', '2027-01-09T11:35Z', '2026-12-09T15:00Z'],
+  ])('resolves a time %s', (_, timeGroup, now, expected) => {
+    expect(resolveObservationTime(timeGroup, new Date(now))).toEqual(new Date(expected));
+  });
+
+  it.each(['001200', '321200', '092400', '091160'])('returns null for %s', (timeGroup) => {
+    expect(resolveObservationTime(timeGroup, new Date('2027-01-09T11:35Z'))).toBeNull();
+  });
+});
+
+describe('getAgeMinutes', () => {
+  it('counts whole minutes', () => {
+    expect(getAgeMinutes(new Date('2026-12-31T23:50Z'), new Date('2027-01-01T00:10:59Z'))).toBe(20);
+  });
+
+  it('returns 0 for a report that was issued early', () => {
+    expect(getAgeMinutes(new Date('2027-01-09T12:00Z'), new Date('2027-01-09T11:55Z'))).toBe(0);
+  });
+});
