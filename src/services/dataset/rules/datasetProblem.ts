@@ -18,7 +18,7 @@ export function forEachPair<Item>(items: readonly Item[], visit: (first: Item, s
   items.forEach((second, index) => items.slice(0, index).forEach((first) => visit(first, second)));
 }
 
-function doBandsOverlap(firstText: string, secondText: string): boolean {
+export function doBandsOverlap(firstText: string, secondText: string): boolean {
   const first = getTemperatureBand(firstText);
   const second = getTemperatureBand(secondText);
   const warmLimitC = Math.min(first.warmLimitC, second.warmLimitC);
