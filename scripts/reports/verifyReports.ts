@@ -1,0 +1,39 @@
+import { join } from 'node:path';
+import { CommandError, runCommand } from '../runCommand';
+import { type CheckResult, type CorpusCheck, getDecodedPercent, meetsTarget } from './corpusCheck';
+import { verifyBulletins, verifyFicons, verifyLegacySnowtams, verifyRscs } from './verifyOtherFormats';
+import { verifySnowtams } from './verifySnowtams';
+
+const CORPUS_CHECKS: CorpusCheck[] = [
+  { fileName: 'snowtam.jsonl', verifyFile: verifySnowtams },
+  { fileName: 'snowtam-bulletins.jsonl', verifyFile: verifyBulletins },
+  { fileName: 'snowtam-legacy.jsonl', verifyFile: verifyLegacySnowtams },
+  { fileName: 'ficon.jsonl', verifyFile: verifyFicons },
+  { fileName: 'rsc.jsonl', verifyFile: verifyRscs },
+];
+
+const MAX_PRINTED_FAILURES = 5;
+
+function printResult(fileName: string, result: CheckResult): void {
+  const { label, recordCount, failures, targetPercent, wrongValueCount } = result;
+  const columns = [
+    meetsTarget(result) ? 'ok  ' : 'FAIL',
+    `${fileName}: ${label}`.padEnd(40),
+    `${recordCount - failures.length}/${recordCount}`.padStart(9),
+    `${getDecodedPercent(result).toFixed(2).padStart(6)} % fully decoded (target ${targetPercent} %)`,
+    wrongValueCount === undefined ? '' : `${wrongValueCount} wrong values`,
+  ];
+  console.log(columns.join('  ').trimEnd());
+  for (const failure of failures.slice(0, MAX_PRINTED_FAILURES)) console.log(`        ${failure}`);
+}
+
+void runCommand({ script: 'reports:verify', positionals: ['directory'] }, ({ directory }) => {
+  let missedTargetCount = 0;
+  for (const { fileName, verifyFile } of CORPUS_CHECKS) {
+    for (const result of verifyFile(join(directory, fileName))) {
+      printResult(fileName, result);
+      if (!meetsTarget(result)) missedTargetCount++;
+    }
+  }
+  if (missedTargetCount > 0) throw new CommandError(`Checks below their target: ${missedTargetCount}.`);
+});

@@ -1,0 +1,84 @@
+import { isValidDesignator } from '../designator';
+import { collectErrors } from '../fields';
+import { joinLines } from '../normalizeText';
+import { parseNotamEnvelope } from '../notamEnvelope';
+import { decodeRemarks } from '../remarks/decodeRemarks';
+import { capitalize, expandFreeText } from '../remarks/expandFreeText';
+import { createValidity, parseFullTime } from '../reportTime';
+import type { FiconReport, FiconRunway, FieldError, Message, Remark, Validity } from '../runwayReportTypes';
+import { FICON_TIMES, LOCATION_PATTERN } from './ficonBoundaries';
+import { parseRunwayCondition } from './runwayCondition';
+
+const MAX_VALIDITY_HOURS = 24;
+
+const HEADER = new RegExp(String.raw`^(?:.*\bE\) ?)?(?:!\w+ (\d\d/\d+) )?(${LOCATION_PATTERN})?(.*)$`);
+const TREATMENT = String.raw`(?:PLOWED|SWEPT|SANDED|DEICED|\d{1,3} ?FT WID)\b`;
+const OTHER_CLAUSE = String.raw`(?:[\d/]{1,4} ?(?:IN|FT) (?:SNOWBANKS?|BERMS?|WINDROWS?|DRIFTS?|SN PILES?)|REMAINDER|BA)\b`;
+const CONDITION_END = new RegExp(String.raw` (?:${TREATMENT}|${OTHER_CLAUSE})|\.(?!\d)|$`);
+const CLAUSE_SEPARATOR = new RegExp(` (?=${OTHER_CLAUSE})`);
+
+function decodeClauses(text: string): Remark[] {
+  return text.split(CLAUSE_SEPARATOR).flatMap(decodeRemarks);
+}
+
+/** A report lapses after `MAX_VALIDITY_HOURS`, or at `statedEnd` if that is earlier. */
+function getValidity(observedAt: number | null, statedEnd: number | null): Validity {
+  const { expiresAt } = createValidity(observedAt, MAX_VALIDITY_HOURS);
+  return {
+    observedAt,
+    expiresAt: expiresAt === null ? statedEnd : Math.min(expiresAt, statedEnd ?? Infinity),
+  };
+}
+
+function decodeRunway(designator: string, description: string, validity: Validity): FiconRunway {
+  const conditionEnd = description.search(CONDITION_END);
+  const { codes, surface, thirds } = parseRunwayCondition(description.slice(0, conditionEnd));
+  return {
+    designator,
+    ...validity,
+    thirds,
+    remarks: decodeClauses(description.slice(conditionEnd)),
+    errors: collectErrors(designator, {
+      // US designators may lack the leading zero.
+      runway: { rawText: designator, isValid: isValidDesignator(designator.replace(/^\d(?!\d)/, '0$&')) },
+      conditionCodes: codes,
+      surface,
+    }),
+  };
+}
+
+/** Decodes a United States field condition NOTAM for a runway, taxiway or apron. */
+export function decodeFicon({ header, body, rawText }: Message): FiconReport {
+  const envelope = parseNotamEnvelope(header);
+  const [, domesticSerialNumber, location, subject = ''] = HEADER.exec(joinLines(header)) ?? [];
+  const designator = /^RWY ?(\S+)$/.exec(subject)?.[1];
+
+  const text = joinLines(body.slice('FICON'.length));
+  const [, timeText, unmonitoredPeriod, endAfterObservation] = FICON_TIMES.exec(text) ?? [];
+  const [description = '', endWithoutObservation] = text
+    .replace(FICON_TIMES, '')
+    .trim()
+    .split(/ \d{10}-(\d{10})(?:EST)?$/);
+  const statedEnd = parseFullTime(endAfterObservation ?? endWithoutObservation) ?? envelope.endsAt;
+  const validity = getValidity(parseFullTime(timeText), statedEnd);
+  const timeErrors: FieldError[] =
+    timeText && validity.observedAt === null ? [{ field: 'observationTime', rawText: timeText }] : [];
+  const runways = designator ? [decodeRunway(designator, description, validity)] : [];
+
+  return {
+    format: 'ficon',
+    aerodrome: envelope.aerodrome ?? location?.trim() ?? null,
+    serialNumber: envelope.serialNumber ?? domesticSerialNumber ?? null,
+    replacedSerialNumber: envelope.replacedSerialNumber,
+    status: /\bCANCELL?ED$/.test(text) ? 'cancellation' : envelope.status,
+    ...validity,
+    movementArea: designator ? null : capitalize(expandFreeText(subject)),
+    runways,
+    remarks: [
+      ...(designator ? [] : decodeClauses(description.replace(CONDITION_END, '.$&'))),
+      ...(unmonitoredPeriod ? decodeRemarks(`COND NOT MNT ${unmonitoredPeriod}`) : []),
+    ],
+    errors: [...timeErrors, ...runways.flatMap((runway) => runway.errors)],
+    rawText,
+  };
+}

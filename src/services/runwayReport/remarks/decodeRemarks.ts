@@ -1,0 +1,54 @@
+import { joinLines } from '../normalizeText';
+import type { Remark, RemarkKind } from '../runwayReportTypes';
+import { capitalize, expandFreeText } from './expandFreeText';
+import { rewriteKnownPhrases } from './knownPhrases';
+
+const RUNWAY = String.raw`(?:RWYS?|RUNWAY) ?\d\d[LCR]?(?:[/-]\d\d[LCR]?)?`;
+const UNUSABLE =
+  '(?:CLSD|CLOSED|NOT IN USE|NOT USABLE|UNUSABLE|NOT AVBL|NOT AVAILABLE|UNAVAILABLE|UNAVBL|U/S)';
+
+/** The first matching pattern gives the kind. */
+const KIND_PATTERNS: [RemarkKind, RegExp][] = [
+  [
+    'closed',
+    new RegExp(
+      String.raw`^${RUNWAY}(?:(?:,| AND)(?: \S+){1,3}?){0,3} (?:IS |TEMPO )?${UNUSABLE}\b|^(?:RWY )?${UNUSABLE}$`,
+    ),
+  ],
+  ['shortened', new RegExp(`^(?:${RUNWAY} )?(?:(?:LDA|TORA|LENGTH) )?REDUCED TO \\d`)],
+  ['downgraded', /^(?!TWY|TAXIWAY|APN|APRON).*\bDOWNGRADED\b/],
+  ['upgraded', /^(?!TWY|TAXIWAY|APN|APRON).*\bUPGRADED\b/],
+  ['caution', new RegExp(String.raw`\b(?:POOR|SLIPPERY|ICY|CAUTION|BA NIL|${UNUSABLE})\b`)],
+  ['schedule', /\b(?:ASSESSMENT|NEXT OBS|NOT MNT|FINAL REPORT|WILL BE ENDED)\b/],
+  ['snowbank', /BANKS?\b|\b(?:BERMS?|WINDROWS?|PILES?)\b/],
+  ['driftingSnow', /\b(?:DRIFT|BLOWING)/],
+  ['treatment', /\b(?:CHEM|DEICED|PLOWED|SWEPT|SWEEPING)/],
+  ['sand', /\bSAND(?:ED)?\b/],
+  ['friction', /\b(?:FRICTION|CRFI|BA|BRAKING)\b/],
+];
+
+/** Japanese reports hold `RWY 10 //` for a runway without remarks. */
+const EMPTY_REMARK = /\bRWY \d\d[LCR]? ?\/ ?\/(?= ?(?:RWY|\.|$))/g;
+/** The last word of a fixed phrase, directly followed by the subject of the next remark. */
+const MISSING_FULL_STOP =
+  /\b(CLOSED|CLSD|POOR|TREATED|GRADED|IN USE|FM CL|REDUCED TO \d{3,4}) (?=(?:RWY \S+|TWYS? \S+|ALL \S+|APRON \S+) [A-Z])/g;
+const SENTENCE_SEPARATOR = /\.(?!\d)| \/ |\b(?:REMARKS?|RMK) ?[/:]/;
+
+function decodeSentence(rawText: string): Remark {
+  return {
+    kind: KIND_PATTERNS.find(([, pattern]) => pattern.test(rawText))?.[0] ?? 'freeText',
+    text: capitalize(expandFreeText(rewriteKnownPhrases(rawText))),
+    rawText,
+  };
+}
+
+/** Splits `text` into sentences and converts each to plain English. No sentence is dropped. */
+export function decodeRemarks(text: string): Remark[] {
+  return ` ${joinLines(text)} `
+    .replace(EMPTY_REMARK, '')
+    .replace(MISSING_FULL_STOP, '$1. ')
+    .split(SENTENCE_SEPARATOR)
+    .map((sentence) => sentence.trim())
+    .filter((sentence) => /[^\s/,;="]/.test(sentence))
+    .map(decodeSentence);
+}

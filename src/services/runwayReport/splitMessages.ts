@@ -1,0 +1,124 @@
+import { findFiconEnd, findFiconHeader } from './northAmerica/ficonBoundaries';
+import { findRscHeader, RSC_ADDITIONAL_INFORMATION, RSC_LINE_PATTERN } from './northAmerica/decodeRsc';
+import { DOMESTIC_TITLE_PATTERN, NOTAM_TITLE_PATTERN, TRANSPORT_PATTERN } from './notamEnvelope';
+import { MONTH_PATTERN } from './reportTime';
+import type { Message } from './runwayReportTypes';
+import { RUNWAY_LINE_PATTERN } from './snowtam/runwayLine';
+import { AERODROME_PATTERN, findSnowtamHeader } from './snowtam/snowtamHeader';
+
+type Family = Message['family'];
+
+/** Offsets into the text. An anchor is the start of a runway line, or the keyword of a FICON or RSC. */
+interface MessageRange {
+  family: Family;
+  headerStart: number;
+  bodyStart: number;
+  lastAnchorEnd: number;
+}
+
+const ANCHOR = new RegExp(String.raw`(\bFICON\b)|(${RSC_LINE_PATTERN})|${RUNWAY_LINE_PATTERN}`, 'g');
+
+/** Bounds the backward search from an anchor, which keeps the total time linear. */
+const MAX_HEADER_LENGTH = 800;
+
+/** Each returns the suffix of `precedingText` that is the header, or null if the anchor starts no report. */
+const HEADER_FINDERS: Record<Family, (precedingText: string) => string | null> = {
+  snowtam: findSnowtamHeader,
+  ficon: findFiconHeader,
+  rsc: findRscHeader,
+};
+
+/** The start of the next entry of a briefing. */
+const NEXT_ENTRY = new RegExp(
+  [
+    String.raw`\s\+\s|\.\s-\s|\n[+*=]|\n-(?!\s?${MONTH_PATTERN}\s\d|\d)`,
+    String.raw`(?:\n|\.\s)${AERODROME_PATTERN}\s-\s`,
+    String.raw`\s(?:(?:METAR|SPECI|TAF)\s(?:AMD\s|COR\s)?)?[A-Z]{4}\s\d{6}Z`,
+    String.raw`\sCREATED:|\sQ\)\s?[A-Z]{4}\s?/|\sA\)\s?[A-Z]{4}\sB\)|\n\(?SNOWTAM\s|\sSW[A-Z]{2}\d{4}\s`,
+    NOTAM_TITLE_PATTERN,
+    DOMESTIC_TITLE_PATTERN,
+    TRANSPORT_PATTERN,
+  ].join('|'),
+);
+
+function getFamily([, ficonKeyword, rscKeyword]: RegExpMatchArray): Family {
+  if (ficonKeyword) return 'ficon';
+  return rscKeyword ? 'rsc' : 'snowtam';
+}
+
+/** Returns the offset after the first `)` that closes neither an item letter nor a `(` in `text`. */
+function findClosingParenthesis(text: string): number {
+  let depth = 0;
+  for (const match of text.matchAll(/(?:^|[\s.])[A-T]\)|[()]/g)) {
+    if (match[0] === '(') depth++;
+    else if (depth > 0) depth--;
+    else if (match[0] === ')') return match.index + 1;
+  }
+  return text.length;
+}
+
+/** Returns how many characters of `text`, which follows an anchor, belong to the anchor's message. */
+function findMessageEnd(family: Family, text: string): number {
+  const nextEntry = NEXT_ENTRY.exec(text);
+  const entryText = nextEntry
+    ? text.slice(0, nextEntry.index + (nextEntry[0].startsWith('.') ? 1 : 0))
+    : text;
+  const end = findClosingParenthesis(entryText);
+  return family === 'ficon' ? Math.min(end, findFiconEnd(entryText)) : end;
+}
+
+/** Tells whether a headerless runway line continues the message whose last anchor precedes `gap`. */
+function isContinuation(family: Family, gap: string): boolean {
+  if (family === 'rsc') return !RSC_ADDITIONAL_INFORMATION.test(gap) && !/\bE\)/.test(gap);
+  return findMessageEnd(family, gap) === gap.length;
+}
+
+function findMessageRanges(text: string): MessageRange[] {
+  const ranges: MessageRange[] = [];
+  let previousAnchorEnd = 0;
+  for (const anchor of text.matchAll(ANCHOR)) {
+    const family = getFamily(anchor);
+    const gap = text.slice(previousAnchorEnd, anchor.index);
+    const header = HEADER_FINDERS[family](gap.slice(-MAX_HEADER_LENGTH));
+    const currentRange = ranges[ranges.length - 1];
+    const isAdjacent = currentRange?.family === family && currentRange.lastAnchorEnd === previousAnchorEnd;
+    const lastAnchorEnd = anchor.index + anchor[0].length;
+
+    if (header === '' && isAdjacent && isContinuation(family, gap)) {
+      currentRange.lastAnchorEnd = lastAnchorEnd;
+    } else if (header !== null) {
+      ranges.push({
+        family,
+        headerStart: anchor.index - header.length,
+        bodyStart: anchor.index,
+        lastAnchorEnd,
+      });
+    }
+    previousAnchorEnd = lastAnchorEnd;
+  }
+  return ranges;
+}
+
+/** Partitions normalised `text` into reports and the passages between them. */
+export function splitMessages(text: string): { messages: Message[]; otherText: string[] } {
+  const ranges = findMessageRanges(text);
+  const passages = [text.slice(0, ranges[0]?.headerStart)];
+  const messages = ranges.map(({ family, headerStart, bodyStart, lastAnchorEnd }, index) => {
+    const nextStart = ranges[index + 1]?.headerStart;
+    const end = lastAnchorEnd + findMessageEnd(family, text.slice(lastAnchorEnd, nextStart));
+    passages.push(text.slice(end, nextStart));
+    const body = text.slice(bodyStart, end).trim();
+    const hasClosingParenthesis =
+      body.endsWith(')') && body.lastIndexOf('(') <= body.lastIndexOf(')', body.length - 2);
+    return {
+      family,
+      header: text.slice(headerStart, bodyStart),
+      body: hasClosingParenthesis ? body.slice(0, -1).trim() : body,
+      rawText: text.slice(headerStart, end).trim(),
+    };
+  });
+  return {
+    messages,
+    otherText: passages.map((passage) => passage.trim()).filter((passage) => /[^\s().="]/.test(passage)),
+  };
+}
