@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { CommandError, runCommand } from '../runCommand';
 import { type CheckResult, type CorpusCheck, getDecodedPercent, meetsTarget } from './corpusCheck';
+import { verifyMetars } from './verifyMetars';
 import { verifyBulletins, verifyFicons, verifyLegacySnowtams, verifyRscs } from './verifyOtherFormats';
 import { verifySnowtams } from './verifySnowtams';
 
@@ -10,6 +11,7 @@ const CORPUS_CHECKS: CorpusCheck[] = [
   { fileName: 'snowtam-legacy.jsonl', verifyFile: verifyLegacySnowtams },
   { fileName: 'ficon.jsonl', verifyFile: verifyFicons },
   { fileName: 'rsc.jsonl', verifyFile: verifyRscs },
+  { fileName: 'metar.jsonl', verifyFile: verifyMetars },
 ];
 
 const MAX_PRINTED_FAILURES = 5;
