@@ -29,9 +29,12 @@ export interface AircraftConfiguration {
   rotationSpeed: RotationSpeed;
 }
 
-export interface HoldoverQuery extends Conditions, FluidSelection, AircraftConfiguration {
+/** Everything in a query except the fluid. */
+export interface Situation extends Conditions, AircraftConfiguration {
   isDegreeSpecificAllowed: boolean;
 }
+
+export type HoldoverQuery = Situation & FluidSelection;
 
 export const NO_HOLDOVER_REASONS = [
   'temperatureOutOfRange',

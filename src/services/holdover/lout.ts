@@ -8,7 +8,6 @@ export interface LoutRange {
   warmestC: number;
   coldestC: number;
   isTestedInSpeedClass: boolean;
-  listedFluidCount: number;
 }
 
 const loutRangeCaches = new WeakMap<Dataset, Map<string, LoutRange | null>>();
@@ -39,8 +38,7 @@ function computeLoutRange(
   return {
     warmestC: Math.max(...loutsC),
     coldestC: Math.min(...loutsC),
-    isTestedInSpeedClass: listings.some((listing) => listing.loutC[speedClass] !== null),
-    listedFluidCount: listings.length,
+    isTestedInSpeedClass: listings.every((listing) => listing.loutC[speedClass] !== null),
   };
 }
 

@@ -30,13 +30,6 @@ export function getHeavierIntensity(first: Intensity, second: Intensity): Intens
   return INTENSITIES.indexOf(first) >= INTENSITIES.indexOf(second) ? first : second;
 }
 
-/** Classifies a measured snow rate in g/dm²/h (GI pp. 12, 32). */
-export function getIntensityFromSnowRate(snowRate: number): Intensity {
-  if (snowRate < 4) return 'veryLight';
-  if (snowRate < 10) return 'light';
-  return snowRate <= 25 ? 'moderate' : 'heavy';
-}
-
 /** True for hail, heavy ice pellets, and moderate or heavy freezing rain (GI p. 13). */
 export function isTakeOffProhibited({ weather, intensity }: Omit<Conditions, 'temperatureC'>): boolean {
   if (weather === 'freezingRain') return intensity === 'moderate' || intensity === 'heavy';

@@ -1,0 +1,11 @@
+import type { BillingService } from './billing/BillingService';
+import type { Clock } from './clock/Clock';
+import type { DeviceServices } from './device/deviceServices';
+import type { KeyValueStorage } from './storage/KeyValueStorage';
+
+/** Everything that the app needs from outside JavaScript. The entry point supplies the implementations. */
+export interface Services extends DeviceServices {
+  billing: BillingService;
+  clock: Clock;
+  storage: KeyValueStorage;
+}

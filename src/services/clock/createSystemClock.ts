@@ -1,0 +1,32 @@
+import moment from 'moment';
+
+import { SECOND_MS, type Clock } from './Clock';
+
+export function createSystemClock(): Clock {
+  const listeners = new Set<() => void>();
+  let timeoutId: ReturnType<typeof setTimeout> | null = null;
+
+  function scheduleTick(): void {
+    timeoutId = setTimeout(emitTick, SECOND_MS - (Date.now() % SECOND_MS));
+  }
+
+  function emitTick(): void {
+    scheduleTick();
+    listeners.forEach((listener) => listener());
+  }
+
+  return {
+    getNowMs: () => Date.now(),
+    getUtcOffsetMinutes: (timeMs) => moment(timeMs).utcOffset(),
+    subscribeToTicks: (listener) => {
+      listeners.add(listener);
+      if (timeoutId === null) scheduleTick();
+      return () => {
+        listeners.delete(listener);
+        if (listeners.size > 0 || timeoutId === null) return;
+        clearTimeout(timeoutId);
+        timeoutId = null;
+      };
+    },
+  };
+}

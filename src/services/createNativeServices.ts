@@ -1,0 +1,16 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+import { createNativeBillingService } from './billing/createNativeBillingService';
+import { createSystemClock } from './clock/createSystemClock';
+import { createNativeDeviceServices } from './device/createNativeDeviceServices';
+import type { Services } from './Services';
+
+export function createNativeServices(): Services {
+  const clock = createSystemClock();
+  return {
+    ...createNativeDeviceServices(),
+    billing: createNativeBillingService(clock.getNowMs),
+    clock,
+    storage: createAsyncStorage('wingclock'),
+  };
+}

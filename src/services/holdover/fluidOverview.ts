@@ -1,0 +1,45 @@
+import type { Dataset } from '../dataset/createDataset';
+import { formatLout, NO_HOLDOVER_LABELS } from './explainResult';
+import { getMinuteRange, type MinuteRange } from './formatHoldover';
+import type { Situation } from './holdoverTypes';
+import type { OverviewEntry } from './listOverviewEntries';
+import { lookupHoldover } from './lookupHoldover';
+
+interface OverviewRange extends MinuteRange {
+  kind: 'range';
+  /** The longest maximum in the overview. */
+  scaleMinutes: number;
+  hasCaution: boolean;
+}
+
+export type OverviewTime = OverviewRange | { kind: 'noHoldover'; reasonLabel: string };
+
+/** Returns one time per entry. */
+export function lookupOverviewTimes(
+  dataset: Dataset,
+  entries: OverviewEntry[],
+  situation: Situation,
+): OverviewTime[] {
+  let scaleMinutes = 0;
+  const times = entries.map((entry): OverviewTime => {
+    const query = { ...situation, ...entry.selection };
+    const result = lookupHoldover(dataset, query);
+    if (result.kind === 'noHoldover') {
+      const lout = result.reason === 'belowLout' ? ` of ${formatLout(dataset, query)}` : '';
+      return { kind: 'noHoldover', reasonLabel: NO_HOLDOVER_LABELS[result.reason] + lout };
+    }
+    const { minMinutes, maxMinutes } = getMinuteRange(result);
+    scaleMinutes = Math.max(scaleMinutes, maxMinutes);
+    return { kind: 'range', minMinutes, maxMinutes, scaleMinutes, hasCaution: result.cautions.length > 0 };
+  });
+  return times.map((time) => (time.kind === 'range' ? { ...time, scaleMinutes } : time));
+}
+
+/** Compares with the minimum of the range, because that is the time which a crew can count on. */
+export function givesRequiredTime(time: MinuteRange, requiredMinutes: number): boolean {
+  return time.minMinutes >= requiredMinutes;
+}
+
+export function parseRequiredMinutes(text: string): number | null {
+  return /^\d{1,4}$/.test(text.trim()) ? Number(text) : null;
+}

@@ -1,0 +1,55 @@
+import type { z } from 'zod';
+
+import type { AppThunk } from '../store/createAppStore';
+import { parseRecord, serializeRecord } from './recordFormat';
+import { markRecordUnreadable } from './storageSlice';
+import { writeRecord } from './storageThunks';
+
+/** A list without a size limit. Each item has its own key, so no value nears Android's 2 MB limit. */
+export interface StoredCollection<Item extends { id: string }> {
+  /** For example "log/". */
+  keyPrefix: string;
+  /** The items in the user's words, for example "log entries". */
+  label: string;
+  schema: z.ZodType<Item>;
+}
+
+/** The JavaScript thread is free between two batches. */
+const BATCH_SIZE = 50;
+
+/** Skips and reports an unreadable item. Rejects when the storage itself fails. The order is unspecified. */
+export function loadCollection<Item extends { id: string }>({
+  keyPrefix,
+  label,
+  schema,
+}: StoredCollection<Item>): AppThunk<Promise<Item[]>> {
+  return async (dispatch, _getState, { storage }) => {
+    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+    const items: Item[] = [];
+    for (let startIndex = 0; startIndex < keys.length; startIndex += BATCH_SIZE) {
+      const textsByKey = await storage.getMany(keys.slice(startIndex, startIndex + BATCH_SIZE));
+      for (const [key, text] of Object.entries(textsByKey)) {
+        try {
+          if (text !== null) items.push(parseRecord(text, schema));
+        } catch {
+          dispatch(markRecordUnreadable({ key, label }));
+        }
+      }
+    }
+    return items;
+  };
+}
+
+export function saveCollectionItem<Item extends { id: string }>(
+  { keyPrefix, label }: StoredCollection<Item>,
+  item: Item,
+): AppThunk<Promise<boolean>> {
+  return writeRecord({ key: keyPrefix + item.id, label, text: serializeRecord(item) });
+}
+
+export function removeCollectionItem<Item extends { id: string }>(
+  { keyPrefix, label }: StoredCollection<Item>,
+  itemId: string,
+): AppThunk<Promise<boolean>> {
+  return writeRecord({ key: keyPrefix + itemId, label, text: null });
+}

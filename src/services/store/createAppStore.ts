@@ -1,0 +1,41 @@
+import {
+  combineSlices,
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+
+import { aircraftSlice } from '../aircraft/aircraftSlice';
+import { billingSlice } from '../billing/billingSlice';
+import { conditionsSlice } from '../conditions/conditionsSlice';
+import { fluidsSlice } from '../fluids/fluidsSlice';
+import type { Services } from '../Services';
+import { settingsSlice } from '../settings/settingsSlice';
+import { createOrderedStorage } from '../storage/createOrderedStorage';
+import { storageSlice } from '../storage/storageSlice';
+
+const rootReducer = combineSlices(
+  aircraftSlice,
+  billingSlice,
+  conditionsSlice,
+  fluidsSlice,
+  settingsSlice,
+  storageSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+
+export function createAppStore(services: Services): AppStore {
+  const extraArgument: Services = { ...services, storage: createOrderedStorage(services.storage) };
+  return configureStore({
+    reducer: rootReducer,
+    // Both checks walk the whole state on each action, and the state can hold a dataset and long lists.
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }),
+  });
+}
