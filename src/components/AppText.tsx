@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { TYPOGRAPHY, type ColorName, type TextVariant } from './theme/tokens';
+import { useTheme } from './theme/useTheme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Uses tabular figures, so that digits align and do not shift as they change. */
+  isNumeric?: boolean;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isNumeric,
+  isCentered,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      // The two largest variants already exceed body text at 200 %.
+      maxFontSizeMultiplier={variant === 'display' || variant === 'figure' ? 1 : 2}
+      style={[
+        variantStyles[variant],
+        { color: colors[color] },
+        isNumeric && styles.numeric,
+        isCentered && styles.centered,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const variantStyles = StyleSheet.create(TYPOGRAPHY);
+
+const styles = StyleSheet.create({
+  numeric: { fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+});

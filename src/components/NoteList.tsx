@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { ListGroup } from './ListGroup';
+import { SPACING } from './theme/tokens';
+
+interface NoteListProps {
+  title: string;
+  notes: readonly { text: string; citation: string }[];
+}
+
+export function NoteList({ title, notes }: NoteListProps): ReactElement | null {
+  if (notes.length === 0) return null;
+  return (
+    <ListGroup title={title}>
+      {notes.map(({ text, citation }) => (
+        <View key={text} accessible style={styles.note}>
+          <AppText>{text}</AppText>
+          <AppText variant="small" color="textSecondary">
+            {citation}
+          </AppText>
+        </View>
+      ))}
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { gap: SPACING.xs, padding: SPACING.md },
+});

@@ -1,0 +1,44 @@
+import type { Theme as NavigationTheme } from '@react-navigation/native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+
+import { DARK_THEME, FONTS, type Theme } from './tokens';
+
+export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
+  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...baseTheme,
+    fonts: configureFonts({ config: { fontFamily: FONTS.medium, fontWeight: 'normal', letterSpacing: 0 } }),
+    colors: {
+      ...baseTheme.colors,
+      ...colors,
+      onBackground: colors.text,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.textSecondary,
+      error: colors.statusExpired,
+      // Snackbars use the inverse colours. They stay dark in both themes, to protect night vision.
+      inverseSurface: DARK_THEME.colors.outline,
+      inverseOnSurface: DARK_THEME.colors.text,
+      inversePrimary: DARK_THEME.colors.primary,
+    },
+  };
+}
+
+export function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
+  return {
+    dark: isDark,
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.outline,
+      notification: colors.statusExpired,
+    },
+    fonts: {
+      regular: { fontFamily: FONTS.regular, fontWeight: 'normal' },
+      medium: { fontFamily: FONTS.medium, fontWeight: 'normal' },
+      bold: { fontFamily: FONTS.semiBold, fontWeight: 'normal' },
+      heavy: { fontFamily: FONTS.bold, fontWeight: 'normal' },
+    },
+  };
+}
