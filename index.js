@@ -1,0 +1,14 @@
+import { createElement } from 'react';
+import { AppRegistry } from 'react-native';
+
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativeServices } from './src/services/createNativeServices';
+
+const services = createNativeServices();
+
+function Root() {
+  return createElement(App, { services });
+}
+
+AppRegistry.registerComponent(appName, () => Root);

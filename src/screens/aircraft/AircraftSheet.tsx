@@ -1,0 +1,3 @@
+export function AircraftSheet(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MetarScreen(): null {
+  return null;
+}

@@ -1,0 +1,70 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createNavigationTheme } from '../../components/theme/libraryThemes';
+import { useTheme } from '../../components/theme/useTheme';
+import { AircraftSheet } from '../aircraft/AircraftSheet';
+import { SnowRateSheet } from '../conditions/SnowRateSheet';
+import { WeatherSheet } from '../conditions/WeatherSheet';
+import { BrandSheet } from '../holdover/BrandSheet';
+import { ResultSheet } from '../holdover/ResultSheet';
+import { MetarScreen } from '../metar/MetarScreen';
+import { RunwayMatrixScreen } from '../reference/RunwayMatrixScreen';
+import { TableViewerScreen } from '../reference/TableViewerScreen';
+import { SnowIntensityScreen } from '../snowIntensity/SnowIntensityScreen';
+import { SubscriptionScreen } from '../subscription/SubscriptionScreen';
+import { CountdownBar } from '../timer/CountdownBar';
+import { renderRouteFrame } from './RouteFrame';
+import type { RootParamList } from './routes';
+import { useSheetOptions, useStackOptions } from './stackOptions';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator<RootParamList>();
+
+/** A screen that covers the tabs keeps the countdown bar, and stays clear of the home indicator. */
+function FullScreenLayout({ children }: { children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={{ flex: 1, paddingBottom: insets.bottom }}>
+      {children}
+      <CountdownBar />
+    </View>
+  );
+}
+
+function renderFullScreen({ children }: { children: ReactNode }): ReactElement {
+  return renderRouteFrame({ children: <FullScreenLayout>{children}</FullScreenLayout> });
+}
+
+/** With Metro's inline requires, `getComponent` defers a screen's module until the screen first opens. */
+export function RootNavigator(): ReactElement {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const stackOptions = useStackOptions();
+  const sheetOptions = useSheetOptions();
+
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={stackOptions} screenLayout={renderRouteFrame}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Group screenLayout={renderFullScreen}>
+          <Stack.Screen name="Metar" getComponent={() => MetarScreen} />
+          <Stack.Screen name="SnowIntensity" getComponent={() => SnowIntensityScreen} />
+          <Stack.Screen name="TableViewer" getComponent={() => TableViewerScreen} />
+          <Stack.Screen name="RunwayMatrix" getComponent={() => RunwayMatrixScreen} />
+          <Stack.Screen name="Subscription" getComponent={() => SubscriptionScreen} />
+        </Stack.Group>
+        <Stack.Group screenOptions={sheetOptions}>
+          <Stack.Screen name="AircraftSheet" getComponent={() => AircraftSheet} />
+          <Stack.Screen name="BrandSheet" getComponent={() => BrandSheet} />
+          <Stack.Screen name="ResultSheet" getComponent={() => ResultSheet} />
+          <Stack.Screen name="SnowRateSheet" getComponent={() => SnowRateSheet} />
+          <Stack.Screen name="WeatherSheet" getComponent={() => WeatherSheet} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,42 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+
+import type { ConditionsTarget } from '../../services/conditions/conditionsInput';
+import type { Authority } from '../../services/dataset/vocabulary';
+import type { HoldoverQuery } from '../../services/holdover/holdoverTypes';
+
+export type TabParamList = {
+  HoldoverTab: undefined;
+  TimerTab: undefined;
+  SnowtamTab: undefined;
+  ReferenceTab: undefined;
+  SettingsTab: undefined;
+};
+
+/** Screens that more than one tab opens, and every sheet. A tab's own screens are in that tab's stack. */
+export type RootParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Metar: { target: ConditionsTarget };
+  SnowIntensity: { target: ConditionsTarget };
+  /** `query` highlights the cell that it reads. */
+  TableViewer: { authority: Authority; table: string; query?: HoldoverQuery };
+  RunwayMatrix: { conditionCode?: number } | undefined;
+  Subscription: undefined;
+
+  AircraftSheet: undefined;
+  BrandSheet: undefined;
+  ResultSheet: undefined;
+  SnowRateSheet: { target: ConditionsTarget };
+  WeatherSheet: { target: ConditionsTarget };
+};
+
+export type RootScreenProps<RouteName extends keyof RootParamList> = StackScreenProps<
+  RootParamList,
+  RouteName
+>;
+
+/** Works on every screen, because an action that a nested navigator cannot handle goes to its parent. */
+export function useRootNavigation(): StackNavigationProp<RootParamList> {
+  return useNavigation();
+}

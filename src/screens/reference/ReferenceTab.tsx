@@ -1,0 +1,3 @@
+export function ReferenceTab(): null {
+  return null;
+}

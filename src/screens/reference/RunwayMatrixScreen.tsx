@@ -1,0 +1,3 @@
+export function RunwayMatrixScreen(): null {
+  return null;
+}

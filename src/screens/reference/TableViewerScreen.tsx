@@ -1,0 +1,3 @@
+export function TableViewerScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SnowIntensityScreen(): null {
+  return null;
+}

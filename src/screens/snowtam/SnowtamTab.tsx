@@ -1,0 +1,3 @@
+export function SnowtamTab(): null {
+  return null;
+}

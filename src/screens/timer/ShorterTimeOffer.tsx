@@ -1,0 +1,3 @@
+export function ShorterTimeOffer(): null {
+  return null;
+}

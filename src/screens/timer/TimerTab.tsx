@@ -1,0 +1,3 @@
+export function TimerTab(): null {
+  return null;
+}
