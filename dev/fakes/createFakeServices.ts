@@ -1,0 +1,46 @@
+import type { Clock } from '../../src/services/clock/Clock';
+import type { Services } from '../../src/services/Services';
+import { createFakeBillingService } from './createFakeBillingService';
+import { createFakeClock, type FakeClock } from './createFakeClock';
+import {
+  createFakeDeviceServices,
+  type FakeDeviceServices,
+  type RecordOutput,
+} from './createFakeDeviceServices';
+import { createFakeStorage, type FakeStorage } from './createFakeStorage';
+import { createDefaultSwitches, type FakeSwitches } from './fakeSwitches';
+
+interface FakeControls extends FakeDeviceServices {
+  clock: FakeClock;
+  storage: FakeStorage;
+  /** Read on each call, so a change takes effect at once. */
+  switches: FakeSwitches;
+  /** What the app sent to the outside, oldest first. */
+  outputs: { service: string; detail: string }[];
+}
+
+export type FakeServices = Services & FakeControls;
+
+interface FakeServicesOptions {
+  baseClock: Clock;
+  textsByKey: Record<string, string>;
+  switches?: Partial<FakeSwitches>;
+}
+
+export function createFakeServices(options: FakeServicesOptions): FakeServices {
+  const switches = { ...createDefaultSwitches(), ...options.switches };
+  const outputs: FakeControls['outputs'] = [];
+  const recordOutput: RecordOutput = (service, detail) => {
+    outputs.push({ service, detail });
+  };
+  const clock = createFakeClock(options.baseClock);
+
+  return {
+    ...createFakeDeviceServices(switches, recordOutput),
+    billing: createFakeBillingService(),
+    clock,
+    storage: createFakeStorage(options.textsByKey, switches),
+    switches,
+    outputs,
+  };
+}

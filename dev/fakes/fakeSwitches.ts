@@ -1,0 +1,14 @@
+/** The outcomes that the fakes can produce. The first option of each switch is its default. */
+export const FAKE_SWITCHES = {
+  network: { label: 'Network', options: ['online', 'offline'] },
+  storageWrites: { label: 'Saving', options: ['succeeds', 'fails'] },
+} as const;
+
+export type FakeSwitches = {
+  -readonly [Name in keyof typeof FAKE_SWITCHES]: (typeof FAKE_SWITCHES)[Name]['options'][number];
+};
+
+export function createDefaultSwitches(): FakeSwitches {
+  const entries = Object.entries(FAKE_SWITCHES).map(([name, { options }]) => [name, options[0]]);
+  return Object.fromEntries(entries);
+}

@@ -1,0 +1,3 @@
+import type { Scenario } from '../Scenario';
+
+export const REFERENCE_SCENARIOS: Scenario[] = [];
