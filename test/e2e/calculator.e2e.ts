@@ -1,0 +1,51 @@
+import { expect } from '@playwright/test';
+
+import { LIGHT_SNOW } from '../../dev/fakes/sampleRecords';
+import { openPreview, pressControl } from '../../scripts/preview/previewPage';
+import { test } from './fixtures';
+
+test('a snow result needs no scrolling on a phone', async ({ page }) => {
+  await openPreview(page);
+  await pressControl(page, 'slider', 'Outside air temperature');
+  await page.keyboard.type('-3\n');
+
+  for (const name of [/^Snow$/, /^Night$/, /^Light,/]) {
+    await expect(page.getByRole('radio', { name })).toBeInViewport({ ratio: 1 });
+    await pressControl(page, 'radio', name);
+  }
+
+  await expect(page.getByRole('region', { name: 'Result' }).getByText('0:55–1:50')).toBeInViewport({
+    ratio: 1,
+  });
+});
+
+test('dragging the slider to its end sets -40 °C', async ({ page }) => {
+  await openPreview(page);
+  const slider = page.getByTestId('temperature-slider');
+
+  await slider.dragTo(slider, { targetPosition: { x: 1, y: 20 } });
+
+  await expect(page.getByRole('slider', { name: 'Outside air temperature' })).toContainText('−40 °C');
+});
+
+test('the overview scrolls to its last brand', async ({ page }) => {
+  await openPreview(page, { conditions: LIGHT_SNOW });
+  await page.getByRole('radio', { name: 'Snow', exact: true }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 800);
+    await expect(page.getByRole('radio', { name: /Type I · Xinjiang/ }).last()).toBeInViewport({
+      timeout: 200,
+    });
+  }).toPass({ intervals: [0] });
+});
+
+test('a desktop window shows the app at phone size beside the controls', async ({ page }) => {
+  await page.setViewportSize({ width: 1440, height: 900 });
+  await page.goto('/');
+
+  await pressControl(page, 'button', 'Skip set-up');
+
+  await expect(page.frameLocator('iframe').getByRole('heading', { name: 'Holdover' })).toBeVisible();
+  expect(await page.locator('iframe').boundingBox()).toMatchObject({ width: 390, height: 844 });
+});
