@@ -1,4 +1,6 @@
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u2060]/g;
+/** Teletype messages are framed by SOH, STX and ETX. */
+const CONTROL_CHARACTERS = /[^\s!-\uffff]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 const LINE_SEPARATORS = /[\r\f\v\u0085\u2028\u2029]/g;
 
@@ -26,7 +28,9 @@ const LOST_LINE_BREAKS = [
 
 function normalizeCharacters(rawText: string): string {
   return `\n${rawText}`
+    .normalize()
     .toUpperCase()
+    .replace(CONTROL_CHARACTERS, ' ')
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(DASHES, '-')
     .replace(LINE_SEPARATORS, '\n')

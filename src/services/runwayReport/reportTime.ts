@@ -1,6 +1,7 @@
+import { HOUR_MS, MINUTE_MS } from '../clock/Clock';
+import { formatDayAndTime } from '../clock/formatTime';
 import type { Validity } from './runwayReportTypes';
 
-const HOUR_MS = 3_600_000;
 const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
 /** A yearless time may lie this far ahead of the reference time: a slow clock, or a report in local time. */
@@ -14,7 +15,7 @@ function parseTimeInYear(digits: string, year: number): number | null {
   const readPair = (index: number): number => Number(digits.slice(index, index + 2));
   const midnight = Date.UTC(year, readPair(0) - 1, readPair(2));
   if (new Date(midnight).getUTCMonth() !== readPair(0) - 1) return null;
-  return midnight + readPair(4) * HOUR_MS + readPair(6) * 60_000;
+  return midnight + readPair(4) * HOUR_MS + readPair(6) * MINUTE_MS;
 }
 
 /** Resolves `MMDDhhmm` to its latest occurrence up to `referenceTime`. Returns null for an invalid time. */
@@ -53,6 +54,5 @@ export function getNewestValidity(runways: Validity[]): Validity {
 
 /** Returns for example "9 Jan 04:55 UTC". */
 export function formatReportTime(time: number): string {
-  const date = new Date(time);
-  return `${date.getUTCDate()} ${MONTH_NAMES[date.getUTCMonth()]} ${date.toISOString().slice(11, 16)} UTC`;
+  return `${formatDayAndTime(time)} UTC`;
 }

@@ -35,7 +35,7 @@ const NEXT_ENTRY = new RegExp(
     String.raw`(?:\n|\.\s)${AERODROME_PATTERN}\s-\s`,
     String.raw`\s(?:(?:METAR|SPECI|TAF)\s(?:AMD\s|COR\s)?)?[A-Z]{4}\s\d{6}Z`,
     String.raw`\sCREATED:|\sQ\)\s?[A-Z]{4}\s?/|\sA\)\s?[A-Z]{4}\sB\)|\n\(?SNOWTAM\s|\sSW[A-Z]{2}\d{4}\s`,
-    NOTAM_TITLE_PATTERN,
+    String.raw`\n${NOTAM_TITLE_PATTERN}|${NOTAM_TITLE_PATTERN}[QA]\)`,
     DOMESTIC_TITLE_PATTERN,
     TRANSPORT_PATTERN,
   ].join('|'),

@@ -11,6 +11,7 @@ import { aircraftSlice } from '../aircraft/aircraftSlice';
 import { billingSlice } from '../billing/billingSlice';
 import { conditionsSlice } from '../conditions/conditionsSlice';
 import { fluidsSlice } from '../fluids/fluidsSlice';
+import { decodeHistorySlice } from '../runwayReport/history/decodeHistorySlice';
 import type { Services } from '../Services';
 import { settingsSlice } from '../settings/settingsSlice';
 import { createOrderedStorage } from '../storage/createOrderedStorage';
@@ -20,6 +21,7 @@ const rootReducer = combineSlices(
   aircraftSlice,
   billingSlice,
   conditionsSlice,
+  decodeHistorySlice,
   fluidsSlice,
   settingsSlice,
   storageSlice,

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../clock/Clock';
 import { isValidDesignator } from '../designator';
 import { collectErrors } from '../fields';
 import { joinLines } from '../normalizeText';
@@ -19,7 +20,7 @@ const TRAILING_LOCATION = new RegExp(`${LOCATION}$`);
 const LINE_START = new RegExp(RSC_LINE_PATTERN);
 const VALIDITY = /\bVALID (\w{3} \d\w? \w{1,5}) ?- ?(\w{3} \d\w? \w{1,5})/;
 const CLEARED_WIDTH = /\. (\d{2,3}) ?FT WIDTH(?=\.)/;
-const HALF_YEAR_MS = 182 * 86_400_000;
+const HALF_YEAR_MS = 182 * 24 * HOUR_MS;
 
 /** Returns the suffix of `precedingText` that introduces an RSC; empty if there is none. */
 export function findRscHeader(precedingText: string): string {

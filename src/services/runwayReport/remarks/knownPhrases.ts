@@ -52,6 +52,7 @@ const REWRITES: Rewrite[] = [
     (_, runway, part) => `${runway}${part ? ` ${THIRD_NAMES[part]} third` : ''}: code `,
   ],
   [/\bNR\/NR\/NR\b/, () => 'NR'],
+  [/^(?:TWY|TAXIWAY)S? TWY .*/, (taxiways) => taxiways.replace(/([ /])TWY /g, '$1')],
   [/^CRFI (?=\d\d)/, () => 'CRFI for RWY '],
   [/\bDEICED (LIQUID|SOLID)\b/g, (_, agent) => `DEICED with ${agent}`],
   [/^(\d{1,3} ?FT) WID\b/, (_, width) => `reported width ${width}`],

@@ -42,6 +42,7 @@ describe('a well-formed SNOWTAM', () => {
       `GG ENZZSNXX\n090500 ENGMYNYX\nSWEN0149 ENGM 01090455\n(SNOWTAM 0149\nENGM\n${RUNWAY_LINE})`,
     ],
     ['without the opening parenthesis', `SNOWTAM 0149\nENGM\n${RUNWAY_LINE}\n)`],
+    ['between teletype control characters', `\u0002ENGM\r\r\n${RUNWAY_LINE}\u0003`],
     ['without the keyword', `ENGM\n${RUNWAY_LINE}`],
     [
       'inside a NOTAM',
