@@ -11,7 +11,12 @@ export function createFrozenClock(
   nowMs: number,
   getUtcOffsetMinutes: Clock['getUtcOffsetMinutes'] = () => 60,
 ): Clock {
-  return { getNowMs: () => nowMs, getUtcOffsetMinutes, subscribeToTicks: () => () => undefined };
+  return {
+    getNowMs: () => nowMs,
+    getMonotonicMs: () => 0,
+    getUtcOffsetMinutes,
+    subscribeToTicks: () => () => undefined,
+  };
 }
 
 /** Follows `baseClock`, shifted by the sum of the `advanceTime` calls. */
@@ -21,6 +26,7 @@ export function createFakeClock(baseClock: Clock): FakeClock {
   baseClock.subscribeToTicks(ticks.emit);
   return {
     getNowMs: () => baseClock.getNowMs() + shiftMs,
+    getMonotonicMs: baseClock.getMonotonicMs,
     getUtcOffsetMinutes: baseClock.getUtcOffsetMinutes,
     subscribeToTicks: ticks.subscribe,
     advanceTime: (durationMs) => {

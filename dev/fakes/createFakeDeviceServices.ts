@@ -7,7 +7,7 @@ export type RecordOutput = (service: string, detail: string) => void;
 
 export interface FakeDeviceServices extends DeviceServices {
   keepAwake: DeviceServices['keepAwake'] & { isActive: boolean };
-  lifecycle: DeviceServices['lifecycle'] & { returnToForeground(): void };
+  lifecycle: DeviceServices['lifecycle'] & { returnToForeground(): void; enterBackground(): void };
 }
 
 export function createFakeDeviceServices(
@@ -15,6 +15,7 @@ export function createFakeDeviceServices(
   recordOutput: RecordOutput,
 ): FakeDeviceServices {
   const foreground = createEmitter();
+  const background = createEmitter();
   let clipboardText = '';
   const keepAwake: FakeDeviceServices['keepAwake'] = {
     isActive: false,
@@ -42,6 +43,11 @@ export function createFakeDeviceServices(
       openUrl: async (url) => recordOutput('links', url),
       openAppSettings: async () => recordOutput('links', 'app settings'),
     },
-    lifecycle: { subscribeToForeground: foreground.subscribe, returnToForeground: foreground.emit },
+    lifecycle: {
+      subscribeToForeground: foreground.subscribe,
+      returnToForeground: foreground.emit,
+      subscribeToBackground: background.subscribe,
+      enterBackground: background.emit,
+    },
   };
 }

@@ -1,5 +1,6 @@
 import type { Clock } from '../../src/services/clock/Clock';
 import type { Services } from '../../src/services/Services';
+import { createFakeAlertScheduler, type FakeAlertScheduler } from './createFakeAlertScheduler';
 import { createFakeBillingService } from './createFakeBillingService';
 import { createFakeClock, type FakeClock } from './createFakeClock';
 import {
@@ -11,6 +12,7 @@ import { createFakeStorage, type FakeStorage } from './createFakeStorage';
 import { createDefaultSwitches, type FakeSwitches } from './fakeSwitches';
 
 interface FakeControls extends FakeDeviceServices {
+  alerts: FakeAlertScheduler;
   clock: FakeClock;
   storage: FakeStorage;
   /** Read on each call, so a change takes effect at once. */
@@ -37,6 +39,7 @@ export function createFakeServices(options: FakeServicesOptions): FakeServices {
 
   return {
     ...createFakeDeviceServices(switches, recordOutput),
+    alerts: createFakeAlertScheduler(clock, switches, recordOutput),
     billing: createFakeBillingService(),
     clock,
     storage: createFakeStorage(options.textsByKey, switches),

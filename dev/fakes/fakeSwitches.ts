@@ -1,5 +1,10 @@
 /** The outcomes that the fakes can produce. The first option of each switch is its default. */
 export const FAKE_SWITCHES = {
+  alertPermission: {
+    label: 'Alert permission',
+    options: ['granted', 'grantedOnRequest', 'denied', 'inexact'],
+  },
+  alertScheduling: { label: 'Alert scheduling', options: ['succeeds', 'fails', 'hangs'] },
   network: { label: 'Network', options: ['online', 'offline'] },
   storageWrites: { label: 'Saving', options: ['succeeds', 'fails'] },
 } as const;

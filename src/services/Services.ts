@@ -1,3 +1,4 @@
+import type { AlertScheduler } from './alerts/AlertScheduler';
 import type { BillingService } from './billing/BillingService';
 import type { Clock } from './clock/Clock';
 import type { DeviceServices } from './device/deviceServices';
@@ -5,6 +6,7 @@ import type { KeyValueStorage } from './storage/KeyValueStorage';
 
 /** Everything that the app needs from outside JavaScript. The entry point supplies the implementations. */
 export interface Services extends DeviceServices {
+  alerts: AlertScheduler;
   billing: BillingService;
   clock: Clock;
   storage: KeyValueStorage;

@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
+import { createNativeAlertScheduler } from './alerts/createNativeAlertScheduler';
 import { createNativeBillingService } from './billing/createNativeBillingService';
 import { createSystemClock } from './clock/createSystemClock';
 import { createNativeDeviceServices } from './device/createNativeDeviceServices';
@@ -9,6 +10,7 @@ export function createNativeServices(): Services {
   const clock = createSystemClock();
   return {
     ...createNativeDeviceServices(),
+    alerts: createNativeAlertScheduler(clock.getNowMs),
     billing: createNativeBillingService(clock.getNowMs),
     clock,
     storage: createAsyncStorage('wingclock'),

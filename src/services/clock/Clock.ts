@@ -5,6 +5,8 @@ export const HOUR_MS = 60 * MINUTE_MS;
 /** The device's wall clock. Every time in the app is in epoch milliseconds. */
 export interface Clock {
   getNowMs(): number;
+  /** Time from an arbitrary origin. Setting the wall clock does not move it; it may pause while the device sleeps. */
+  getMonotonicMs(): number;
   /** The device's offset from UTC at `timeMs`, positive east of Greenwich. */
   getUtcOffsetMinutes(timeMs: number): number;
   /** Calls `listener` at each whole second. Returns the unsubscribe function. */

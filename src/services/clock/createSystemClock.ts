@@ -2,6 +2,9 @@ import moment from 'moment';
 
 import { SECOND_MS, type Clock } from './Clock';
 
+/** React Native provides this global, but its type definitions omit it. */
+declare const performance: { now(): number };
+
 export function createSystemClock(): Clock {
   const listeners = new Set<() => void>();
   let timeoutId: ReturnType<typeof setTimeout> | null = null;
@@ -17,6 +20,7 @@ export function createSystemClock(): Clock {
 
   return {
     getNowMs: () => Date.now(),
+    getMonotonicMs: () => performance.now(),
     getUtcOffsetMinutes: (timeMs) => moment(timeMs).utcOffset(),
     subscribeToTicks: (listener) => {
       listeners.add(listener);

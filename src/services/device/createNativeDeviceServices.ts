@@ -1,7 +1,7 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, type AppStateStatus } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { trigger } from 'react-native-haptic-feedback';
 import Share from 'react-native-share';
@@ -10,6 +10,13 @@ import type { DeviceServices } from './deviceServices';
 
 /** A warning must be felt even where the user has turned touch feedback off. */
 const HAPTIC_OPTIONS = { enableVibrateFallback: true, ignoreAndroidSystemSettings: true };
+
+function subscribeToAppState(expectedState: AppStateStatus, listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', (appState) => {
+    if (appState === expectedState) listener();
+  });
+  return () => subscription.remove();
+}
 
 export function createNativeDeviceServices(): DeviceServices {
   // NetInfo polls a remote address on iOS unless `reachabilityShouldRun` returns false.
@@ -37,12 +44,8 @@ export function createNativeDeviceServices(): DeviceServices {
       openAppSettings: () => Linking.openSettings(),
     },
     lifecycle: {
-      subscribeToForeground: (listener) => {
-        const subscription = AppState.addEventListener('change', (appState) => {
-          if (appState === 'active') listener();
-        });
-        return () => subscription.remove();
-      },
+      subscribeToForeground: (listener) => subscribeToAppState('active', listener),
+      subscribeToBackground: (listener) => subscribeToAppState('background', listener),
     },
   };
 }

@@ -33,6 +33,8 @@ export interface SystemLinks {
 export interface AppLifecycle {
   /** Calls `listener` on each return to the foreground. Returns the unsubscribe function. */
   subscribeToForeground(listener: () => void): () => void;
+  /** Calls `listener` each time the app enters the background. Returns the unsubscribe function. */
+  subscribeToBackground(listener: () => void): () => void;
 }
 
 export interface DeviceServices {

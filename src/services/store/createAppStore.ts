@@ -16,6 +16,7 @@ import type { Services } from '../Services';
 import { settingsSlice } from '../settings/settingsSlice';
 import { createOrderedStorage } from '../storage/createOrderedStorage';
 import { storageSlice } from '../storage/storageSlice';
+import { timerSlice } from '../timer/timerSlice';
 
 const rootReducer = combineSlices(
   aircraftSlice,
@@ -25,6 +26,7 @@ const rootReducer = combineSlices(
   fluidsSlice,
   settingsSlice,
   storageSlice,
+  timerSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -4,6 +4,7 @@ import { conditionsRecord } from '../conditions/conditionsSlice';
 import { fluidsRecord } from '../fluids/fluidsSlice';
 import { settingsRecord } from '../settings/settingsSlice';
 import type { StoredRecord } from '../storage/storedRecord';
+import { timerRecord } from '../timer/timerSlice';
 
 export const STORED_RECORDS: StoredRecord<unknown>[] = [
   aircraftRecord,
@@ -11,4 +12,5 @@ export const STORED_RECORDS: StoredRecord<unknown>[] = [
   entitlementRecord,
   fluidsRecord,
   settingsRecord,
+  timerRecord,
 ];
