@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../clock/Clock';
+import { HOUR_MS } from '../../clock/Clock';
 import { isValidDesignator } from '../designator';
 import { collectErrors } from '../fields';
 import { joinLines } from '../normalizeText';
