@@ -3,7 +3,7 @@ import { z } from 'zod';
 /** Converts the text of one CSV cell to its value. */
 type CellSchema<Value> = z.ZodType<Value, string>;
 
-const NUMBER_PATTERN = /^[-+]?(\d+|\d*[.,]\d+)$/;
+const NUMBER_PATTERN = /^[-+]?(\d+|\d*[.,]\d+)(e[-+]?\d+)?$/i;
 const GROUPED_DIGITS_PATTERN = /^[-+]?[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** Replaces the dashes that autocorrection and PDF text use for a minus sign. */

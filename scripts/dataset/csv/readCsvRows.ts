@@ -27,7 +27,11 @@ function normalizeColumnName(text: string): string {
 }
 
 function normalizeCell(text: string): string {
-  return text.normalize().replace(/\s+/g, ' ').trim().replace(FORMULA_ESCAPE_PATTERN, '');
+  return text
+    .normalize()
+    .replace(/[\s\p{Control}]+/gu, ' ')
+    .trim()
+    .replace(FORMULA_ESCAPE_PATTERN, '');
 }
 
 /** Returns the non-empty lines from the header on. The header is the first line that names two `columns`. */
@@ -77,9 +81,7 @@ export function readCsvRows(path: string, columns: string[]): CsvRow[] {
   throwIfProblems(
     lines
       .filter(({ cells }) => cells.length !== header.length)
-      .map(
-        ({ location, cells }) => `${location}: ${cells.length} cells, but the header has ${header.length}`,
-      ),
+      .map(({ location, cells }) => `${location}: expected ${header.length} cells, found ${cells.length}`),
   );
   return lines.map(({ location, cells }) => ({
     location,

@@ -24,11 +24,13 @@ import {
 import type { Located } from '../csv/csvFile';
 
 const textCell = FIELD_SCHEMAS.text;
-const upperCaseCell = textCell.toUpperCase();
-const tableCell = textCell
+const numberCell = createIntegerCell(z.number());
+/** A spreadsheet may save the table or page number 9 as "9.0" or "9E+00". */
+const labelCell = textCell.overwrite((text) => String(numberCell.safeParse(text).data ?? text));
+const tableCell = labelCell
   .overwrite(normalizeTableNumber)
   .regex(/^(Adj-)?\d+$/, 'expected a table number such as 20 or Adj-20');
-const pageCell = upperCaseCell.regex(/^([A-Z]-)?\d+$/, 'expected a page number such as 33 or A-28');
+const pageCell = labelCell.toUpperCase().regex(/^([A-Z]-)?\d+$/, 'expected a page number such as 33 or A-28');
 const fluidIdCell = createLowerCaseCell(FIELD_SCHEMAS.fluidId);
 const fluidTypeCell = createEnumCell(FLUID_TYPES);
 const flapsCell = createEnumCell(FLAP_SETTINGS);
@@ -125,7 +127,7 @@ export const FLUID_FORMAT = {
     fluid_type: fluidTypeCell,
     manufacturer: textCell,
     name: textCell,
-    glycol: upperCaseCell,
+    glycol: textCell.toUpperCase(),
     test_expiry_date: allowEmpty(FIELD_SCHEMAS.date),
     mixture: createLowerCaseCell(textCell),
     lout_low_speed_c: loutCell,

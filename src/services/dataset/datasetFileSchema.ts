@@ -40,7 +40,10 @@ export const FIELD_SCHEMAS = {
   loutC: createRangeSchema(-70, 0),
   temperatureC: createIntegerSchema(-70, 10),
   minRotationSpeedKt: z.number().refine((speedKt) => [100, 115].includes(speedKt), 'expected 100 or 115'),
-  visibilitySm: createRangeSchema(0.05, 10),
+  visibilitySm: createRangeSchema(0.05, 10).multipleOf(
+    1 / 16,
+    'expected an unrounded multiple of 1/16, such as 1.125',
+  ),
   visibilityM: createIntegerSchema(50, 16_000),
 };
 
