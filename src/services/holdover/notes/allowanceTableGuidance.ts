@@ -30,7 +30,7 @@ function getFootnotePage({ page, fluidType }: AllowanceTableScope): string {
   return fluidType === 'IV' ? page.replace(/\d+$/, (pageNumber) => String(Number(pageNumber) + 1)) : page;
 }
 
-function hasLiquidComponent(weather: IcePelletWeather): boolean {
+export function hasLiquidComponent(weather: IcePelletWeather): boolean {
   return weather !== 'icePellets' && weather !== 'icePelletsWithSnow';
 }
 
