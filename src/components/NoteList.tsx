@@ -7,15 +7,16 @@ import { SPACING } from './theme/tokens';
 
 interface NoteListProps {
   title: string;
-  notes: readonly { text: string; citation: string }[];
+  notes: readonly { label?: string; text: string; citation: string }[];
 }
 
 export function NoteList({ title, notes }: NoteListProps): ReactElement | null {
   if (notes.length === 0) return null;
   return (
     <ListGroup title={title}>
-      {notes.map(({ text, citation }) => (
-        <View key={text} accessible style={styles.note}>
+      {notes.map(({ label, text, citation }) => (
+        <View key={label ?? text} accessible style={styles.note}>
+          {label ? <AppText variant="bodyStrong">{label}</AppText> : null}
           <AppText>{text}</AppText>
           <AppText variant="small" color="textSecondary">
             {citation}

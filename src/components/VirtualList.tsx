@@ -15,10 +15,13 @@ const SCROLL_IDLE_TIMEOUT_MS = 500;
 const IDLE_WINDOW_SIZE = 1;
 const SCROLLING_WINDOW_SIZE = 5;
 
+interface VirtualListProps<Item> extends Omit<FlatListProps<Item>, 'onLayout' | 'onScroll'> {
+  /** The list returns to its top whenever this value, such as a search query, changes. */
+  scrollResetKey?: string;
+}
+
 /** A FlatList that mounts rows beyond the viewport only while it scrolls, so that an input renders none of them. */
-export function VirtualList<Item>(
-  listProps: Omit<FlatListProps<Item>, 'onLayout' | 'onScroll'>,
-): ReactElement {
+export function VirtualList<Item>({ scrollResetKey, ...listProps }: VirtualListProps<Item>): ReactElement {
   const listRef = useRef<FlatList<Item>>(null);
   const idleTimeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [isScrolling, setIsScrolling] = useState(false);
@@ -27,6 +30,10 @@ export function VirtualList<Item>(
   );
 
   useEffect(() => () => clearTimeout(idleTimeoutRef.current), []);
+
+  useEffect(() => {
+    if (scrollResetKey !== undefined) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
     focusedInputProps.onScroll(event);

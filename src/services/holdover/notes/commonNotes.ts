@@ -16,9 +16,9 @@ export const GENERAL_CAUTION_TEXTS = [
 /** The three conditions on which every Type I holdover time depends, frost included. */
 export const TYPE_I_APPLICATION_NOTES = citeTables(
   89,
-  'The mixture must leave the nozzle at 60 °C (140 °F) or hotter.',
-  'Once the surfaces are clean, they must get at least another 1 l/m² (about 2 gal per 100 sq ft) of hot mixture.',
-  'The mixture’s freezing point must lie 10 °C (18 °F) or more below the outside air temperature.',
+  'A Type I mixture must leave the nozzle at 60 °C (140 °F) or hotter.',
+  'Once the surfaces are clean, they must get at least another 1 l/m² (about 2 gal per 100 sq ft) of hot Type I mixture.',
+  'A Type I mixture’s freezing point must lie 10 °C (18 °F) or more below the outside air temperature.',
 );
 
 export const DEGREE_SPECIFIC_NOTES = [
@@ -46,10 +46,10 @@ export function getFlapNotes(flaps: FlapSetting): GuidelineNote[] {
   return flaps === 'extended' ? EXTENDED_FLAPS_NOTES : [];
 }
 
-/** The table that lists the tested fluids of each type, and its first page. */
-export const FLUID_LIST_SOURCES: Record<FluidType, { table: string; page: string }> = {
-  I: { table: '58', page: '75' },
-  II: { table: '59', page: '79' },
-  III: { table: '60', page: '81' },
-  IV: { table: '61', page: '82' },
+/** The table that lists the tested fluids of each type, and its pages. */
+export const FLUID_LIST_SOURCES: Record<FluidType, { table: string; pages: string }> = {
+  I: { table: '58', pages: 'pp. 75–78' },
+  II: { table: '59', pages: 'pp. 79–80' },
+  III: { table: '60', pages: 'p. 81' },
+  IV: { table: '61', pages: 'pp. 82–86' },
 };

@@ -18,3 +18,7 @@ export function citeTables(page: string | number, ...texts: string[]): Guideline
 export function citeGeneralInformation(page: number, ...texts: string[]): GuidelineNote[] {
   return texts.map((text) => ({ text, citation: `GI p. ${page}` }));
 }
+
+/** Names the editions whose pages are cited. */
+export const CITATION_KEY =
+  'Summarised from the FAA’s Holdover Time Guidelines for winter 2026-27 (Tables) and its General Information, Issue 4 (GI). The originals prevail.';

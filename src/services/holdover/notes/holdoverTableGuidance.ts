@@ -98,8 +98,11 @@ function getFluidFootnotes(scope: HoldoverTableScope): string[] {
   const { fluidType, fluidId } = scope;
   const footnotes = fluidType === 'III' ? getTypeIIIFootnotes(scope) : [];
   if (fluidId === null) {
+    const fluidLists = isFrostTable(scope)
+      ? 'Tables 58 to 61'
+      : `Table ${FLUID_LIST_SOURCES[fluidType].table}`;
     footnotes.push(
-      `These times hold only for a fluid and mixture on the list of tested fluids (Table ${FLUID_LIST_SOURCES[fluidType].table}). Look up that fluid’s restrictions and keep to them.`,
+      `These times hold only for a fluid and mixture on the list of tested fluids (${fluidLists}). Look up that fluid’s restrictions and keep to them.`,
     );
   }
   const suggestsTypeI = fluidType !== 'I' && !isFrostTable(scope);

@@ -123,3 +123,8 @@ export function filterApplicationGuidelines({
       (band === null || isInBand(guideline.band, getTemperatureWithin(band))),
   );
 }
+
+/** Returns for example "Type II or IV". */
+export function formatFluidTypes({ fluidTypes }: ApplicationGuideline): string {
+  return `Type ${fluidTypes.join(' or ')}`;
+}

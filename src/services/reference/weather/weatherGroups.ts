@@ -183,7 +183,7 @@ function createDefinition(weather: WeatherWithoutIcePellets): Article {
 
 /** The id of each article is its `Weather` value. */
 export const WEATHER_GROUPS: ArticleGroup[] = [
-  { title: 'With a holdover time', articles: HOLDOVER_WEATHERS.map(createDefinition) },
-  { title: 'With an allowance time', articles: ICE_PELLET_WEATHERS.map(createIcePelletDefinition) },
-  { title: 'With no time', articles: [createDefinition('hail'), createDefinition('otherMixture')] },
+  { title: 'Weather with a holdover time', articles: HOLDOVER_WEATHERS.map(createDefinition) },
+  { title: 'Weather with an allowance time', articles: ICE_PELLET_WEATHERS.map(createIcePelletDefinition) },
+  { title: 'Weather with no time', articles: [createDefinition('hail'), createDefinition('otherMixture')] },
 ];

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { SPACING } from '../../../components/theme/tokens';
+
+export function BulletList({ texts }: { texts: string[] }): ReactElement {
+  return (
+    <View style={styles.list}>
+      {texts.map((text) => (
+        <View key={text} style={styles.item}>
+          <AppText aria-hidden color="textSecondary">
+            •
+          </AppText>
+          <AppText style={styles.text}>{text}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.xs },
+  item: { flexDirection: 'row', gap: SPACING.sm },
+  text: { flex: 1 },
+});
