@@ -17,11 +17,16 @@ export function simulateTextScale(textScale: number): void {
       if (rule instanceof CSSGroupingRule) scaleRules(rule.cssRules);
       if (!(rule instanceof CSSStyleRule) || scaledRules.has(rule)) continue;
       scaledRules.add(rule);
-      rule.style.fontSize = scaleLength(rule.style.fontSize, textScale, TYPOGRAPHY.figure.fontSize);
-      rule.style.lineHeight = scaleLength(rule.style.lineHeight, textScale, TYPOGRAPHY.figure.lineHeight);
+      rule.style.fontSize = scaleLength(rule.style.fontSize, textScale, TYPOGRAPHY.title.fontSize);
+      rule.style.lineHeight = scaleLength(rule.style.lineHeight, textScale, TYPOGRAPHY.title.lineHeight);
     }
   }
 
+  // The tab labels do not scale on a phone either.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    `<style>[role=tab] > :last-child { zoom: ${1 / textScale} }</style>`,
+  );
   Dimensions.get('window').fontScale = textScale;
   Dimensions.addEventListener('change', (dimensions) => {
     dimensions.window.fontScale = textScale;

@@ -12,6 +12,7 @@ interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
+/** Follows the system text size up to 200 %. Titles and large figures keep their size, which is large already. */
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -23,8 +24,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      // The two largest variants already exceed body text at 200 %.
-      maxFontSizeMultiplier={variant === 'display' || variant === 'figure' ? 1 : 2}
+      maxFontSizeMultiplier={TYPOGRAPHY[variant].fontSize >= TYPOGRAPHY.title.fontSize ? 1 : 2}
       style={[
         variantStyles[variant],
         { color: colors[color] },

@@ -36,8 +36,14 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const getSelectionStyle = useSelectionStyle();
+  // Segments with details form a scale. A wrapped last step could hide below the fold, so they shrink instead.
+  const isSingleRow = !hasTwoColumns && segments.some((segment) => segment.detail);
   return (
-    <View role="radiogroup" aria-label={accessibilityLabel} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={accessibilityLabel}
+      style={[styles.track, isSingleRow && styles.singleRow, style]}
+    >
       {segments.map((segment) => {
         const isSelected = segment.value === value;
         return (
@@ -49,7 +55,12 @@ export function SegmentedControl<Value>({
               segment.accessibilityLabel ?? [segment.label, segment.detail].filter(Boolean).join(', ')
             }
             onPress={() => onChange(segment.value)}
-            style={[styles.segment, hasTwoColumns && styles.halfWidth, getSelectionStyle(isSelected)]}
+            style={[
+              styles.segment,
+              hasTwoColumns && styles.halfWidth,
+              isSingleRow && styles.shrinkable,
+              getSelectionStyle(isSelected),
+            ]}
           >
             <AppText variant="bodyStrong" color={isSelected ? 'primary' : 'text'} isCentered>
               {segment.label}
@@ -82,5 +93,7 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: TOUCH_TARGET.minimum,
     paddingHorizontal: SPACING.xs,
   },
+  singleRow: { flexWrap: 'nowrap' },
+  shrinkable: { flexShrink: 1, paddingHorizontal: 0 },
   halfWidth: { flexBasis: '45%' },
 }));

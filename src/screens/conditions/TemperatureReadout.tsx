@@ -29,7 +29,9 @@ export function TemperatureReadout({
   const otherUnit = unit === 'C' ? 'F' : 'C';
   return (
     <Touchable
-      role="slider"
+      // iOS derives the adjustable trait from `accessibilityRole` only, and a `role` would override it.
+      role={undefined}
+      accessibilityRole="adjustable"
       aria-label="Outside air temperature"
       aria-valuetext={temperatureC === null ? 'Not set' : formatTemperature(temperatureC, unit)}
       accessibilityHint="Double tap to type a temperature"
@@ -43,7 +45,7 @@ export function TemperatureReadout({
       </AppText>
       <AppText variant="caption" color="textSecondary" isCentered>
         {temperatureC === null
-          ? 'Outside air · tap to type'
+          ? 'Tap to type OAT'
           : `Outside air · ${formatTemperature(temperatureC, otherUnit)}`}
       </AppText>
     </Touchable>

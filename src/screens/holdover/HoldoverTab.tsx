@@ -14,6 +14,7 @@ import { AUTHORITY_SEGMENTS } from '../shared/segments';
 import { CalculatorInputs } from './CalculatorInputs';
 import { FluidOverview } from './FluidOverview';
 import { ResultDock } from './ResultDock';
+import { WorseCases } from './WorseCases';
 
 export function HoldoverTab(): ReactElement {
   const dispatch = useAppDispatch();
@@ -44,6 +45,7 @@ export function HoldoverTab(): ReactElement {
           primary={
             <ScrollContent>
               <CalculatorInputs />
+              {!hasTwoPanes && <WorseCases />}
             </ScrollContent>
           }
           secondary={

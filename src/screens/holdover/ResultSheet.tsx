@@ -55,7 +55,7 @@ function ResultDetail({ calculation }: { calculation: CompleteCalculation }): Re
               }
             />
           </ListGroup>
-          <WorseCases dataset={dataset} query={query} result={result} unit={unit} isUnlocked={isUnlocked} />
+          <WorseCases />
         </>
       )}
       <ListGroup title="Assumptions">

@@ -22,7 +22,7 @@ const TABS: Record<keyof TabParamList, { label: string; icon: IconName }> = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const { isTablet, hasLargeText } = useLayout();
+  const { isTablet } = useLayout();
 
   function pressTab(route: { key: string; name: string }): void {
     // A tab's stack listens to this event, and returns to its first screen when the tab is already open.
@@ -45,11 +45,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role="tab"
               aria-label={label}
               aria-selected={isSelected}
+              // As in a system tab bar, the label keeps its size and a long press enlarges it.
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
               onPress={() => pressTab(route)}
-              style={[styles.tab, !hasLargeText && styles.equalWidth, isTablet && styles.inlineTab]}
+              style={[styles.tab, isTablet && styles.inlineTab]}
             >
               <Icon name={icon} size={24} color={color} />
-              <AppText variant={isTablet ? 'bodyStrong' : 'small'} color={color} maxFontSizeMultiplier={1.5}>
+              <AppText variant={isTablet ? 'bodyStrong' : 'small'} color={color} allowFontScaling={false}>
                 {label}
               </AppText>
             </Touchable>
@@ -68,12 +71,11 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   tab: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: TOUCH_TARGET.minimum + SPACING.xs,
     paddingVertical: SPACING.xs,
   },
-  equalWidth: { flexBasis: 0 },
   inlineTab: { flexDirection: 'row', gap: SPACING.sm },
 }));
