@@ -1,0 +1,103 @@
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { SearchField } from '../../../components/SearchField';
+import { CONTENT_STYLES } from '../../../components/theme/contentStyles';
+import { SPACING } from '../../../components/theme/tokens';
+import { VirtualList } from '../../../components/VirtualList';
+import { getDecodeResult } from '../../../services/runwayReport/history/getDecodeResult';
+import type { SavedDecode } from '../../../services/runwayReport/history/savedDecode';
+import { RemarkRow } from './RemarkRow';
+import { createReportRows, type ReportRow } from './reportRows';
+import { ReportSummary } from './ReportSummary';
+import { RunwayCard } from './RunwayCard';
+
+const MIN_REPORT_COUNT_FOR_SEARCH = 3;
+
+const RowContent = memo(function RowContent({ row }: { row: ReportRow }): ReactElement {
+  switch (row.kind) {
+    case 'summary':
+      return (
+        <ReportSummary
+          report={row.report}
+          isSuperseded={row.isSuperseded}
+          showsAerodrome={row.showsAerodrome}
+        />
+      );
+    case 'runway':
+      return <RunwayCard runwayKey={row.key} runway={row.runway} report={row.report} />;
+    case 'remarks':
+      return (
+        <Card title={row.title}>
+          {row.remarks.map((remark, index) => (
+            <RemarkRow key={index} remark={remark} />
+          ))}
+        </Card>
+      );
+    case 'text':
+      return (
+        <Card title={row.title}>
+          <AppText selectable variant="mono" color="textSecondary">
+            {row.text}
+          </AppText>
+        </Card>
+      );
+  }
+});
+
+function renderRow({ item }: ListRenderItemInfo<ReportRow>): ReactElement {
+  return (
+    <View style={styles.row}>
+      <RowContent row={item} />
+    </View>
+  );
+}
+
+export function ReportList({ decode }: { decode: SavedDecode }): ReactElement {
+  const [searchQuery, setSearchQuery] = useState('');
+  const result = getDecodeResult(decode.rawText, decode.savedAt);
+  const rows = useMemo(() => createReportRows(result), [result]);
+  const aerodromeQuery = searchQuery.trim().toUpperCase();
+
+  return (
+    <>
+      {result.reports.length >= MIN_REPORT_COUNT_FOR_SEARCH && (
+        <View style={[CONTENT_STYLES.footer, styles.search]}>
+          <SearchField placeholder="Find an aerodrome" value={searchQuery} onChangeText={setSearchQuery} />
+        </View>
+      )}
+      <VirtualList
+        // A new query starts at the top of its matches.
+        key={aerodromeQuery}
+        data={aerodromeQuery ? rows.filter(({ aerodrome }) => aerodrome?.includes(aerodromeQuery)) : rows}
+        renderItem={renderRow}
+        initialNumToRender={5}
+        ListHeaderComponent={
+          result.otherText.length > 0 && !aerodromeQuery ? (
+            <Banner
+              tone="warning"
+              message="Some text was not decoded. It is shown at the end."
+              style={styles.row}
+            />
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="magnify"
+            title="No matching aerodrome"
+            message="Search by the code in the report, such as ENGM."
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingTop: 0, paddingBottom: SPACING.sm },
+  row: { marginBottom: SPACING.sm },
+});

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { Card } from '../../../components/Card';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { BRAKING_ACTION_LABELS } from '../../../services/runwayReport/brakingAction';
+import { setRunwayDirection } from '../../../services/runwayReport/history/decodeHistorySlice';
+import type { RunwayReadout } from '../../../services/runwayReport/readout/describeRunways';
+import { formatFieldError } from '../../../services/runwayReport/readout/reportLabels';
+import type { RunwayReport } from '../../../services/runwayReport/runwayReportTypes';
+import { useAppDispatch, useAppSelector } from '../../../services/store/hooks';
+import { Observation } from './Observation';
+import { RemarkRow } from './RemarkRow';
+import { RunwayDiagram } from './RunwayDiagram';
+import { RunwaySections } from './RunwaySections';
+import { useRowStyles } from './useRowStyles';
+
+const CRITICAL_CODES = [0, 1] as const;
+
+interface RunwayCardProps {
+  runwayKey: string;
+  runway: RunwayReadout;
+  report: RunwayReport;
+}
+
+export function RunwayCard({ runwayKey, runway, report }: RunwayCardProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const rowStyles = useRowStyles();
+  const isReversed = useAppSelector((state) => state.decodeHistory.reversedRunwayKeys.includes(runwayKey));
+  const { designator, oppositeDesignator, notices, remarks, errors, width } = runway;
+  const sections = isReversed ? [...runway.sections].reverse() : runway.sections;
+  const criticalCode = CRITICAL_CODES.find((code) =>
+    sections.some(({ conditionCode }) => conditionCode === code),
+  );
+  const hasOwnTimes = runway.observedAt !== report.observedAt || runway.expiresAt !== report.expiresAt;
+
+  return (
+    <Card>
+      <View style={rowStyles.spread}>
+        <AppText role="heading" variant="heading">
+          Runway {isReversed ? oppositeDesignator : designator}
+        </AppText>
+        {oppositeDesignator !== null && (
+          <SegmentedControl
+            accessibilityLabel="Runway direction"
+            segments={[
+              { value: false, label: designator, accessibilityLabel: `Runway ${designator}` },
+              { value: true, label: oppositeDesignator, accessibilityLabel: `Runway ${oppositeDesignator}` },
+            ]}
+            value={isReversed}
+            onChange={(value) => dispatch(setRunwayDirection({ runwayKey, isReversed: value }))}
+            style={styles.directionSwitch}
+          />
+        )}
+      </View>
+      {hasOwnTimes && <Observation validity={runway} />}
+      {errors.map((error) => (
+        <Banner key={error.field} tone="error" title={formatFieldError(error, report.format)} />
+      ))}
+      {notices.map((notice, index) => (
+        <RemarkRow key={index} remark={notice} />
+      ))}
+      {criticalCode !== undefined && (
+        <Banner
+          tone="error"
+          title={`Code ${criticalCode}: braking ${BRAKING_ACTION_LABELS[criticalCode].toLowerCase()}`}
+        />
+      )}
+      <RunwayDiagram sections={sections} />
+      <RunwaySections sections={sections} />
+      {width && (
+        <View accessible style={[rowStyles.spread, rowStyles.divided]}>
+          <AppText variant="caption" color="textSecondary">
+            {width.label}
+          </AppText>
+          <AppText variant="bodyStrong">{width.value}</AppText>
+        </View>
+      )}
+      {remarks.map((remark, index) => (
+        <RemarkRow key={index} remark={remark} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  directionSwitch: { minWidth: 128 },
+});
