@@ -5,13 +5,18 @@ import { name as appName } from '../app.json';
 import { App } from '../src/App';
 import { createNativeServices } from '../src/services/createNativeServices';
 import type { Services } from '../src/services/Services';
-import { createFakeServices } from './fakes/createFakeServices';
+import { createFakeBillingService } from './fakes/createFakeBillingService';
+import { createDefaultSwitches } from './fakes/fakeSwitches';
 
 const nativeServices = createNativeServices();
-const fakeServices = createFakeServices({ baseClock: nativeServices.clock, textsByKey: {} });
+const billing = createFakeBillingService(
+  createDefaultSwitches(),
+  nativeServices.clock,
+  nativeServices.storage,
+);
 
 /** A debug build has no store products, so the store is a fake. Everything else is the device's own. */
-const services: Services = { ...nativeServices, billing: fakeServices.billing };
+const services: Services = { ...nativeServices, billing };
 
 function Root(): ReactElement {
   return <App services={services} />;

@@ -3,6 +3,7 @@ import type { Services } from '../../src/services/Services';
 import { createFakeAlertScheduler, type FakeAlertScheduler } from './createFakeAlertScheduler';
 import { createFakeBillingService } from './createFakeBillingService';
 import { createFakeClock, type FakeClock } from './createFakeClock';
+import { createFakeDatasetSource } from './createFakeDatasetSource';
 import {
   createFakeDeviceServices,
   type FakeDeviceServices,
@@ -40,8 +41,14 @@ export function createFakeServices(options: FakeServicesOptions): FakeServices {
   return {
     ...createFakeDeviceServices(switches, recordOutput),
     alerts: createFakeAlertScheduler(clock, switches, recordOutput),
-    billing: createFakeBillingService(),
+    // The store account is not on the device, so the `storageWrites` switch does not apply to it.
+    billing: createFakeBillingService(
+      switches,
+      clock,
+      createFakeStorage(options.textsByKey, createDefaultSwitches()),
+    ),
     clock,
+    datasetSource: createFakeDatasetSource(switches),
     storage: createFakeStorage(options.textsByKey, switches),
     switches,
     outputs,

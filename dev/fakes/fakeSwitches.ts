@@ -6,6 +6,11 @@ export const FAKE_SWITCHES = {
   },
   alertScheduling: { label: 'Alert scheduling', options: ['succeeds', 'fails', 'hangs'] },
   network: { label: 'Network', options: ['online', 'offline'] },
+  store: { label: 'Store', options: ['reachable', 'slow', 'unreachable', 'hangs'] },
+  purchase: { label: 'Purchase', options: ['succeeds', 'cancelled', 'refused', 'pending', 'hangs'] },
+  storeAccount: { label: 'Store account', options: ['unchanged', 'purchased', 'refunded', 'empty'] },
+  updateServer: { label: 'Update source', options: ['reachable', 'slow', 'unreachable', 'hangs'] },
+  updateFile: { label: 'Update file', options: ['same', 'newer', 'older', 'invalid', 'truncated'] },
   storageWrites: { label: 'Saving', options: ['succeeds', 'fails'] },
 } as const;
 

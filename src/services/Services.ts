@@ -1,6 +1,7 @@
 import type { AlertScheduler } from './alerts/AlertScheduler';
 import type { BillingService } from './billing/BillingService';
 import type { Clock } from './clock/Clock';
+import type { DatasetSource } from './dataset/DatasetSource';
 import type { DeviceServices } from './device/deviceServices';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 
@@ -9,5 +10,6 @@ export interface Services extends DeviceServices {
   alerts: AlertScheduler;
   billing: BillingService;
   clock: Clock;
+  datasetSource: DatasetSource;
   storage: KeyValueStorage;
 }

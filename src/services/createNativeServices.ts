@@ -3,6 +3,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createNativeAlertScheduler } from './alerts/createNativeAlertScheduler';
 import { createNativeBillingService } from './billing/createNativeBillingService';
 import { createSystemClock } from './clock/createSystemClock';
+import { EMPTY_DATASET_SOURCE } from './dataset/DatasetSource';
 import { createNativeDeviceServices } from './device/createNativeDeviceServices';
 import type { Services } from './Services';
 
@@ -13,6 +14,7 @@ export function createNativeServices(): Services {
     alerts: createNativeAlertScheduler(clock.getNowMs),
     billing: createNativeBillingService(clock.getNowMs),
     clock,
+    datasetSource: EMPTY_DATASET_SOURCE,
     storage: createAsyncStorage('wingclock'),
   };
 }

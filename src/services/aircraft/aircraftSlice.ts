@@ -15,8 +15,28 @@ export const aircraftSlice = createSlice({
   initialState,
   reducers: {
     restoreAircraft: (_state, { payload }: PayloadAction<AircraftState>) => payload,
+    /** Replaces the aircraft with the same id. A new aircraft is added and selected. */
+    saveAircraft(state, { payload: aircraft }: PayloadAction<Aircraft>) {
+      const index = state.fleet.findIndex(({ id }) => id === aircraft.id);
+      if (index >= 0) {
+        state.fleet[index] = aircraft;
+      } else {
+        state.fleet.push(aircraft);
+        state.selectedId = aircraft.id;
+      }
+    },
+    setCurrentAircraft(state, { payload: aircraftId }: PayloadAction<string>) {
+      state.selectedId = aircraftId;
+    },
+    /** No other aircraft is selected in its place, because that would change the times unasked. */
+    deleteAircraft(state, { payload: aircraftId }: PayloadAction<string>) {
+      state.fleet = state.fleet.filter(({ id }) => id !== aircraftId);
+      if (state.selectedId === aircraftId) state.selectedId = null;
+    },
   },
 });
+
+export const { saveAircraft, setCurrentAircraft, deleteAircraft } = aircraftSlice.actions;
 
 export function selectCurrentAircraft(state: RootState): Aircraft | null {
   return state.aircraft.fleet.find((aircraft) => aircraft.id === state.aircraft.selectedId) ?? null;

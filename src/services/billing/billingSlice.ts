@@ -2,13 +2,28 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 import type { StoredRecord } from '../storage/storedRecord';
-import type { Entitlement } from './BillingService';
+import type { Entitlement, PurchaseOutcome } from './BillingService';
+
+export type StoreRequest = 'purchase' | 'restore';
+export type StoreOutcome = PurchaseOutcome['kind'] | 'restored' | 'notFound' | 'unavailable';
 
 interface BillingState {
   entitlement: Entitlement | null;
+  /** The request that the user is waiting for. */
+  request: StoreRequest | null;
+  /** The outcome of the user's last request. */
+  outcome: StoreOutcome | null;
+  /** The only refresh whose answer still applies. A later refresh or answer supersedes it. */
+  refreshId: string | null;
 }
 
-const initialState: BillingState = { entitlement: null };
+interface StoreAnswer {
+  season: string;
+  /** null: the store lists no purchase of `season`. */
+  entitlement: Entitlement | null;
+}
+
+const initialState: BillingState = { entitlement: null, request: null, outcome: null, refreshId: null };
 
 export const billingSlice = createSlice({
   name: 'billing',
@@ -17,10 +32,36 @@ export const billingSlice = createSlice({
     setEntitlement(state, { payload }: PayloadAction<Entitlement | null>) {
       state.entitlement = payload;
     },
+    applyStoreAnswer(state, { payload: { season, entitlement } }: PayloadAction<StoreAnswer>) {
+      state.refreshId = null;
+      if (entitlement?.active && state.outcome === 'pending') state.outcome = null;
+      if (state.entitlement?.season === season) {
+        // Assigning equal values keeps the reference, so an unchanged answer causes no write.
+        Object.assign(state.entitlement, entitlement ?? { active: false });
+      } else if (entitlement) {
+        state.entitlement = entitlement;
+      }
+    },
+    startRefresh(state, { payload: refreshId }: PayloadAction<string>) {
+      state.refreshId = refreshId;
+    },
+    startStoreRequest(state, { payload }: PayloadAction<StoreRequest>) {
+      state.request = payload;
+      state.outcome = null;
+    },
+    finishStoreRequest(state, { payload }: PayloadAction<StoreOutcome>) {
+      state.request = null;
+      state.outcome = payload;
+    },
+    /** A pending purchase stays visible until the store decides. */
+    dismissStoreOutcome(state) {
+      if (state.outcome !== 'pending') state.outcome = null;
+    },
   },
 });
 
-export const { setEntitlement } = billingSlice.actions;
+export const { applyStoreAnswer, startRefresh, startStoreRequest, finishStoreRequest, dismissStoreOutcome } =
+  billingSlice.actions;
 
 export const entitlementRecord: StoredRecord<Entitlement | null> = {
   key: 'entitlement',
@@ -35,5 +76,5 @@ export const entitlementRecord: StoredRecord<Entitlement | null> = {
     })
     .nullable(),
   selectData: (state) => state.billing.entitlement,
-  createRestoreAction: setEntitlement,
+  createRestoreAction: billingSlice.actions.setEntitlement,
 };

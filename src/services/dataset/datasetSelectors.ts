@@ -1,8 +1,25 @@
-import type { RootState } from '../store/createAppStore';
-import type { Dataset } from './createDataset';
-import { loadBundledDataset } from './loadBundledDataset';
-import type { Authority } from './vocabulary';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
-export function selectDataset(_state: RootState, authority: Authority): Dataset {
-  return loadBundledDataset(authority);
+import type { RootState } from '../store/createAppStore';
+import { createDataset, getPublisher, type Dataset } from './createDataset';
+import type { Edition } from './datasetFile';
+import { isNewerEdition } from './isNewerEdition';
+import { loadBundledDataset, loadBundledDatasetFile } from './loadBundledDataset';
+import type { Authority, Publisher } from './vocabulary';
+
+const getUpdatedDataset = weakMapMemoize(createDataset);
+
+/** Of a stored and a bundled set the newer applies, since an app update can overtake a download. */
+export function selectDataset(state: RootState, authority: Authority): Dataset {
+  const publisher = getPublisher(authority);
+  const { activeFile } = state.datasetUpdates[publisher];
+  return activeFile && isNewerEdition(activeFile.edition, loadBundledDatasetFile(publisher).edition)
+    ? getUpdatedDataset(activeFile, authority)
+    : loadBundledDataset(authority);
+}
+
+/** Returns the edition that replaces the one in use when the running timer stops. */
+export function selectPendingEdition(state: RootState, publisher: Publisher): Edition | null {
+  const edition = state.datasetUpdates[publisher].pendingFile?.edition;
+  return edition && isNewerEdition(edition, selectDataset(state, publisher).edition) ? edition : null;
 }

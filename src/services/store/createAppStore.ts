@@ -10,6 +10,7 @@ import {
 import { aircraftSlice } from '../aircraft/aircraftSlice';
 import { billingSlice } from '../billing/billingSlice';
 import { conditionsSlice } from '../conditions/conditionsSlice';
+import { datasetUpdatesSlice } from '../dataset/datasetUpdatesSlice';
 import { fluidsSlice } from '../fluids/fluidsSlice';
 import { decodeHistorySlice } from '../runwayReport/history/decodeHistorySlice';
 import type { Services } from '../Services';
@@ -22,6 +23,7 @@ const rootReducer = combineSlices(
   aircraftSlice,
   billingSlice,
   conditionsSlice,
+  datasetUpdatesSlice,
   decodeHistorySlice,
   fluidsSlice,
   settingsSlice,

@@ -1,4 +1,7 @@
+import { monitorEntitlement } from '../billing/monitorEntitlement';
 import { monitorIdleConditions } from '../conditions/monitorIdleConditions';
+import { DATASET_UPDATE_RECORDS } from '../dataset/datasetUpdatesSlice';
+import { monitorDatasetUpdates } from '../dataset/monitorDatasetUpdates';
 import type { Services } from '../Services';
 import { loadRecord, saveRecordOnChange } from '../storage/storedRecord';
 import type { AppStore } from './createAppStore';
@@ -6,11 +9,14 @@ import { STORED_RECORDS } from './storedRecords';
 
 /** Loads the stored state, then starts the work that no screen owns. Resolves to a function that stops it. */
 export async function startApp(store: AppStore, services: Services): Promise<() => void> {
-  await Promise.all(STORED_RECORDS.map((record) => store.dispatch(loadRecord(record))));
+  const records = [...STORED_RECORDS, ...Object.values(DATASET_UPDATE_RECORDS)];
+  await Promise.all(records.map((record) => store.dispatch(loadRecord(record))));
 
   const stopFunctions = [
     ...STORED_RECORDS.map((record) => saveRecordOnChange(store, record)),
     monitorIdleConditions(store, services),
+    monitorDatasetUpdates(store),
+    monitorEntitlement(store, services),
   ];
   return () => stopFunctions.forEach((stopFunction) => stopFunction());
 }

@@ -1,0 +1,74 @@
+import { createFrozenClock } from '../../../dev/fakes/createFakeClock';
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { SAMPLE_NOW_MS } from '../../../dev/fakes/sampleRecords';
+import { SECOND_MS } from '../clock/Clock';
+import { createAppStore } from '../store/createAppStore';
+import { entitlementRecord } from './billingSlice';
+import { purchaseProduct, refreshEntitlement, STORE_REQUEST_TIMEOUT_MS } from './billingThunks';
+import { getProductId } from './productId';
+
+const PRODUCT = { productId: getProductId('2026-2027'), season: '2026-2027', price: '€1' };
+
+function createEntitlement(season: string) {
+  return { productId: getProductId(season), season, active: true, expiresAt: Infinity, lastCheckedAt: 0 };
+}
+
+function createContext() {
+  jest.useFakeTimers();
+  const services = createFakeServices({ baseClock: createFrozenClock(SAMPLE_NOW_MS), textsByKey: {} });
+  return { billing: services.billing, store: createAppStore(services) };
+}
+
+function resolveAfter<Value>(delayMs: number, value: Value) {
+  return new Promise<Value>((resolve) => setTimeout(() => resolve(value), delayMs));
+}
+
+it('ignores a refresh that started before a purchase and ends after it', async () => {
+  const { billing, store } = createContext();
+  billing.getEntitlement = () => resolveAfter(SECOND_MS, null);
+
+  store.dispatch(refreshEntitlement());
+  await store.dispatch(purchaseProduct(PRODUCT));
+  await jest.advanceTimersByTimeAsync(SECOND_MS);
+
+  expect(store.getState().billing.entitlement?.active).toBe(true);
+});
+
+it('applies a purchase that completes after the timeout', async () => {
+  const { billing, store } = createContext();
+  const entitlement = createEntitlement(PRODUCT.season);
+  billing.purchase = () => resolveAfter(2 * STORE_REQUEST_TIMEOUT_MS, { kind: 'purchased', entitlement });
+
+  store.dispatch(purchaseProduct(PRODUCT));
+  await jest.advanceTimersByTimeAsync(2 * STORE_REQUEST_TIMEOUT_MS);
+
+  expect(store.getState().billing.entitlement).toEqual(entitlement);
+});
+
+it('sends one purchase for a double tap', async () => {
+  const { billing, store } = createContext();
+  jest.spyOn(billing, 'purchase');
+
+  await Promise.all([store.dispatch(purchaseProduct(PRODUCT)), store.dispatch(purchaseProduct(PRODUCT))]);
+
+  expect(billing.purchase).toHaveBeenCalledTimes(1);
+});
+
+it('keeps the entitlement of an earlier season when the current season has no purchase', async () => {
+  const { store } = createContext();
+  store.dispatch(entitlementRecord.createRestoreAction(createEntitlement('2025-2026')));
+
+  await store.dispatch(refreshEntitlement());
+
+  expect(store.getState().billing.entitlement).toEqual(createEntitlement('2025-2026'));
+});
+
+it('refreshes the stored season when it is later than that of the tables', async () => {
+  const { billing, store } = createContext();
+  jest.spyOn(billing, 'getEntitlement');
+  store.dispatch(entitlementRecord.createRestoreAction(createEntitlement('2027-2028')));
+
+  await store.dispatch(refreshEntitlement());
+
+  expect(billing.getEntitlement).toHaveBeenCalledWith('2027-2028');
+});
