@@ -6,14 +6,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createNavigationTheme } from '../../components/theme/libraryThemes';
 import { useTheme } from '../../components/theme/useTheme';
+import { AircraftFormSheet } from '../aircraft/AircraftFormSheet';
 import { AircraftSheet } from '../aircraft/AircraftSheet';
 import { SnowRateSheet } from '../conditions/SnowRateSheet';
 import { WeatherSheet } from '../conditions/WeatherSheet';
+import { AircraftSetupScreen } from '../firstLaunch/AircraftSetupScreen';
+import { DisclaimerScreen } from '../firstLaunch/DisclaimerScreen';
+import { useFirstLaunchStep } from '../firstLaunch/useFirstLaunchStep';
 import { BrandSheet } from '../holdover/BrandSheet';
 import { ResultSheet } from '../holdover/ResultSheet';
 import { MetarScreen } from '../metar/MetarScreen';
 import { RunwayMatrixScreen } from '../reference/RunwayMatrixScreen';
 import { TableViewerScreen } from '../reference/TableViewerScreen';
+import { LeadTimesSheet } from '../settings/LeadTimesSheet';
+import { LicencesSheet } from '../settings/LicencesSheet';
+import { LicenceTextSheet } from '../settings/LicenceTextSheet';
+import { OpsEmailSheet } from '../settings/OpsEmailSheet';
 import { SnowIntensityScreen } from '../snowIntensity/SnowIntensityScreen';
 import { SubscriptionScreen } from '../subscription/SubscriptionScreen';
 import { CountdownBar } from '../timer/CountdownBar';
@@ -45,11 +53,18 @@ export function RootNavigator(): ReactElement {
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const stackOptions = useStackOptions();
   const sheetOptions = useSheetOptions();
+  const firstLaunchStep = useFirstLaunchStep();
 
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={stackOptions} screenLayout={renderRouteFrame}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {firstLaunchStep === 'Disclaimer' && (
+          <Stack.Screen name="Disclaimer" component={DisclaimerScreen} layout={renderFullScreen} />
+        )}
+        {firstLaunchStep === 'AircraftSetup' && (
+          <Stack.Screen name="AircraftSetup" component={AircraftSetupScreen} layout={renderFullScreen} />
+        )}
+        {firstLaunchStep === null && <Stack.Screen name="Tabs" component={TabNavigator} />}
         <Stack.Group screenLayout={renderFullScreen}>
           <Stack.Screen name="Metar" getComponent={() => MetarScreen} />
           <Stack.Screen name="SnowIntensity" getComponent={() => SnowIntensityScreen} />
@@ -58,8 +73,13 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Subscription" getComponent={() => SubscriptionScreen} />
         </Stack.Group>
         <Stack.Group screenOptions={sheetOptions}>
+          <Stack.Screen name="AircraftFormSheet" getComponent={() => AircraftFormSheet} />
           <Stack.Screen name="AircraftSheet" getComponent={() => AircraftSheet} />
           <Stack.Screen name="BrandSheet" getComponent={() => BrandSheet} />
+          <Stack.Screen name="LeadTimesSheet" getComponent={() => LeadTimesSheet} />
+          <Stack.Screen name="LicencesSheet" getComponent={() => LicencesSheet} />
+          <Stack.Screen name="LicenceTextSheet" getComponent={() => LicenceTextSheet} />
+          <Stack.Screen name="OpsEmailSheet" getComponent={() => OpsEmailSheet} />
           <Stack.Screen name="ResultSheet" getComponent={() => ResultSheet} />
           <Stack.Screen name="SnowRateSheet" getComponent={() => SnowRateSheet} />
           <Stack.Screen name="WeatherSheet" getComponent={() => WeatherSheet} />

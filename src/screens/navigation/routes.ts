@@ -2,9 +2,11 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 
+import type { Aircraft } from '../../services/aircraft/aircraft';
 import type { ConditionsTarget } from '../../services/conditions/conditionsInput';
 import type { Authority } from '../../services/dataset/vocabulary';
 import type { HoldoverQuery } from '../../services/holdover/holdoverTypes';
+import type { LicenceNotice } from '../../services/licences/LicenceNotice';
 
 export type TabParamList = {
   HoldoverTab: undefined;
@@ -16,6 +18,8 @@ export type TabParamList = {
 
 /** Screens that more than one tab opens, and every sheet. A tab's own screens are in that tab's stack. */
 export type RootParamList = {
+  Disclaimer: undefined;
+  AircraftSetup: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Metar: { target: ConditionsTarget };
   SnowIntensity: { target: ConditionsTarget };
@@ -24,8 +28,13 @@ export type RootParamList = {
   RunwayMatrix: { conditionCode?: number } | undefined;
   Subscription: undefined;
 
+  AircraftFormSheet: { aircraft: Aircraft } | undefined;
   AircraftSheet: undefined;
   BrandSheet: undefined;
+  LeadTimesSheet: undefined;
+  LicencesSheet: undefined;
+  LicenceTextSheet: LicenceNotice;
+  OpsEmailSheet: undefined;
   ResultSheet: undefined;
   SnowRateSheet: { target: ConditionsTarget };
   WeatherSheet: { target: ConditionsTarget };

@@ -1,3 +1,8 @@
-export function SubscriptionScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import type { RootScreenProps } from '../navigation/routes';
+import { SubscriptionView } from './SubscriptionView';
+
+export function SubscriptionScreen({ navigation }: RootScreenProps<'Subscription'>): ReactElement {
+  return <SubscriptionView onBack={navigation.goBack} />;
 }
