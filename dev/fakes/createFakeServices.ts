@@ -9,12 +9,15 @@ import {
   type FakeDeviceServices,
   type RecordOutput,
 } from './createFakeDeviceServices';
+import { createFakeMailService, type FakeMailService } from './createFakeMailService';
 import { createFakeStorage, type FakeStorage } from './createFakeStorage';
 import { createDefaultSwitches, type FakeSwitches } from './fakeSwitches';
+import { FakeTimePicker } from './FakeTimePicker';
 
 interface FakeControls extends FakeDeviceServices {
   alerts: FakeAlertScheduler;
   clock: FakeClock;
+  mail: FakeMailService;
   storage: FakeStorage;
   /** Read on each call, so a change takes effect at once. */
   switches: FakeSwitches;
@@ -49,7 +52,9 @@ export function createFakeServices(options: FakeServicesOptions): FakeServices {
     ),
     clock,
     datasetSource: createFakeDatasetSource(switches),
+    mail: createFakeMailService(switches, recordOutput),
     storage: createFakeStorage(options.textsByKey, switches),
+    TimePicker: FakeTimePicker,
     switches,
     outputs,
   };

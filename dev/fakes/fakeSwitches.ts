@@ -5,6 +5,7 @@ export const FAKE_SWITCHES = {
     options: ['granted', 'grantedOnRequest', 'denied', 'inexact'],
   },
   alertScheduling: { label: 'Alert scheduling', options: ['succeeds', 'fails', 'hangs'] },
+  mailAccount: { label: 'Mail account', options: ['present', 'missing'] },
   network: { label: 'Network', options: ['online', 'offline'] },
   store: { label: 'Store', options: ['reachable', 'slow', 'unreachable', 'hangs'] },
   purchase: { label: 'Purchase', options: ['succeeds', 'cancelled', 'refused', 'pending', 'hangs'] },

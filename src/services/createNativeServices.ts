@@ -5,7 +5,9 @@ import { createNativeBillingService } from './billing/createNativeBillingService
 import { createSystemClock } from './clock/createSystemClock';
 import { EMPTY_DATASET_SOURCE } from './dataset/DatasetSource';
 import { createNativeDeviceServices } from './device/createNativeDeviceServices';
+import { createNativeMailService } from './mail/createNativeMailService';
 import type { Services } from './Services';
+import { NativeTimePicker } from './timePicker/NativeTimePicker';
 
 export function createNativeServices(): Services {
   const clock = createSystemClock();
@@ -15,6 +17,8 @@ export function createNativeServices(): Services {
     billing: createNativeBillingService(clock.getNowMs),
     clock,
     datasetSource: EMPTY_DATASET_SOURCE,
+    mail: createNativeMailService(),
     storage: createAsyncStorage('wingclock'),
+    TimePicker: NativeTimePicker,
   };
 }

@@ -25,6 +25,12 @@ import { OpsEmailSheet } from '../settings/OpsEmailSheet';
 import { SnowIntensityScreen } from '../snowIntensity/SnowIntensityScreen';
 import { SubscriptionScreen } from '../subscription/SubscriptionScreen';
 import { CountdownBar } from '../timer/CountdownBar';
+import { LogEntryScreen } from '../timer/log/LogEntryScreen';
+import { TimerLogScreen } from '../timer/log/TimerLogScreen';
+import { ReportDetailsSheet } from '../timer/report/ReportDetailsSheet';
+import { EditStartSheet } from '../timer/start/EditStartSheet';
+import { StartTimerSheet } from '../timer/start/StartTimerSheet';
+import { WeatherChangeScreen } from '../timer/weatherChange/WeatherChangeScreen';
 import { renderRouteFrame } from './RouteFrame';
 import type { RootParamList } from './routes';
 import { useSheetOptions, useStackOptions } from './stackOptions';
@@ -71,6 +77,9 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="TableViewer" getComponent={() => TableViewerScreen} />
           <Stack.Screen name="RunwayMatrix" getComponent={() => RunwayMatrixScreen} />
           <Stack.Screen name="Subscription" getComponent={() => SubscriptionScreen} />
+          <Stack.Screen name="WeatherChange" getComponent={() => WeatherChangeScreen} />
+          <Stack.Screen name="TimerLog" getComponent={() => TimerLogScreen} />
+          <Stack.Screen name="LogEntry" getComponent={() => LogEntryScreen} />
         </Stack.Group>
         <Stack.Group screenOptions={sheetOptions}>
           <Stack.Screen name="AircraftFormSheet" getComponent={() => AircraftFormSheet} />
@@ -80,8 +89,11 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="LicencesSheet" getComponent={() => LicencesSheet} />
           <Stack.Screen name="LicenceTextSheet" getComponent={() => LicenceTextSheet} />
           <Stack.Screen name="OpsEmailSheet" getComponent={() => OpsEmailSheet} />
+          <Stack.Screen name="EditStartSheet" getComponent={() => EditStartSheet} />
+          <Stack.Screen name="ReportDetailsSheet" getComponent={() => ReportDetailsSheet} />
           <Stack.Screen name="ResultSheet" getComponent={() => ResultSheet} />
           <Stack.Screen name="SnowRateSheet" getComponent={() => SnowRateSheet} />
+          <Stack.Screen name="StartTimerSheet" getComponent={() => StartTimerSheet} />
           <Stack.Screen name="WeatherSheet" getComponent={() => WeatherSheet} />
         </Stack.Group>
       </Stack.Navigator>

@@ -6,6 +6,7 @@ import { ReferenceTab } from '../reference/ReferenceTab';
 import { SettingsTab } from '../settings/SettingsTab';
 import { SnowtamTab } from '../snowtam/SnowtamTab';
 import { TimerTab } from '../timer/TimerTab';
+import { useAlertPressNavigation } from '../timer/useAlertPressNavigation';
 import { renderRouteFrame } from './RouteFrame';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -13,6 +14,7 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  useAlertPressNavigation();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

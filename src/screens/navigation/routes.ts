@@ -27,6 +27,9 @@ export type RootParamList = {
   TableViewer: { authority: Authority; table: string; query?: HoldoverQuery };
   RunwayMatrix: { conditionCode?: number } | undefined;
   Subscription: undefined;
+  WeatherChange: undefined;
+  TimerLog: undefined;
+  LogEntry: { sessionId: string };
 
   AircraftFormSheet: { aircraft: Aircraft } | undefined;
   AircraftSheet: undefined;
@@ -35,8 +38,11 @@ export type RootParamList = {
   LicencesSheet: undefined;
   LicenceTextSheet: LicenceNotice;
   OpsEmailSheet: undefined;
+  EditStartSheet: undefined;
+  ReportDetailsSheet: { sessionId: string };
   ResultSheet: undefined;
   SnowRateSheet: { target: ConditionsTarget };
+  StartTimerSheet: undefined;
   WeatherSheet: { target: ConditionsTarget };
 };
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { useOpenTab } from '../navigation/useOpenTab';
+import { useRootNavigation } from '../navigation/routes';
 
 export function StartTimerButton(): ReactElement {
-  const openTab = useOpenTab();
-  return <Button label="Start timer" icon="play" onPress={() => openTab('TimerTab')} />;
+  const navigation = useRootNavigation();
+  return <Button label="Start timer" icon="play" onPress={() => navigation.navigate('StartTimerSheet')} />;
 }

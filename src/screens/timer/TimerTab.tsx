@@ -1,3 +1,59 @@
-export function TimerTab(): null {
-  return null;
+import { useEffect, type ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { formatSeason } from '../../services/dataset/edition';
+import { useAppSelector, useServices } from '../../services/store/hooks';
+import { selectIsTimerRunning } from '../../services/timer/timerSelectors';
+import { useRootNavigation } from '../navigation/routes';
+import { useIsScreenVisible } from '../navigation/useIsScreenVisible';
+import { useOpenTab } from '../navigation/useOpenTab';
+import { AlertProblemBanner } from './AlertProblemBanner';
+import { SessionView } from './SessionView';
+
+function useKeepAwake(): void {
+  const { keepAwake } = useServices();
+  const isVisible = useIsScreenVisible();
+  const isRunning = useAppSelector(selectIsTimerRunning);
+  useEffect(() => {
+    if (!isVisible || !isRunning) return undefined;
+    keepAwake.activate();
+    return () => keepAwake.deactivate();
+  }, [keepAwake, isVisible, isRunning]);
+}
+
+function NoTimer(): ReactElement {
+  const openTab = useOpenTab();
+  return (
+    <ScrollContent>
+      <AlertProblemBanner hasUpcomingAlerts={false} />
+      <EmptyState
+        icon="timer-outline"
+        title="No timer running"
+        message="Look up your holdover time, then start the timer. It warns you before the time runs out, also with the screen locked."
+      >
+        <Button label="Look up holdover time" icon="snowflake" onPress={() => openTab('HoldoverTab')} />
+      </EmptyState>
+    </ScrollContent>
+  );
+}
+
+export function TimerTab(): ReactElement {
+  const navigation = useRootNavigation();
+  const session = useAppSelector((state) => state.timer.session);
+  useKeepAwake();
+
+  return (
+    <Screen
+      title="Timer"
+      subtitle={session ? `${session.authority} · ${formatSeason(session.edition.season)}` : undefined}
+      actions={
+        <Button variant="text" icon="history" label="Log" onPress={() => navigation.navigate('TimerLog')} />
+      }
+    >
+      {session ? <SessionView session={session} /> : <NoTimer />}
+    </Screen>
+  );
 }

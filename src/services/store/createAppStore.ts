@@ -8,6 +8,7 @@ import {
 } from '@reduxjs/toolkit';
 
 import { aircraftSlice } from '../aircraft/aircraftSlice';
+import { alertsSlice } from '../alerts/alertsSlice';
 import { billingSlice } from '../billing/billingSlice';
 import { conditionsSlice } from '../conditions/conditionsSlice';
 import { datasetUpdatesSlice } from '../dataset/datasetUpdatesSlice';
@@ -17,15 +18,18 @@ import type { Services } from '../Services';
 import { settingsSlice } from '../settings/settingsSlice';
 import { createOrderedStorage } from '../storage/createOrderedStorage';
 import { storageSlice } from '../storage/storageSlice';
+import { logSlice } from '../timer/log/logSlice';
 import { timerSlice } from '../timer/timerSlice';
 
 const rootReducer = combineSlices(
   aircraftSlice,
+  alertsSlice,
   billingSlice,
   conditionsSlice,
   datasetUpdatesSlice,
   decodeHistorySlice,
   fluidsSlice,
+  logSlice,
   settingsSlice,
   storageSlice,
   timerSlice,

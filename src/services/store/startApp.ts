@@ -1,9 +1,13 @@
 import { monitorEntitlement } from '../billing/monitorEntitlement';
+import { monitorAlerts } from '../alerts/monitorAlerts';
 import { monitorIdleConditions } from '../conditions/monitorIdleConditions';
 import { DATASET_UPDATE_RECORDS } from '../dataset/datasetUpdatesSlice';
 import { monitorDatasetUpdates } from '../dataset/monitorDatasetUpdates';
 import type { Services } from '../Services';
 import { loadRecord, saveRecordOnChange } from '../storage/storedRecord';
+import { monitorLogQueue } from '../timer/log/monitorLogQueue';
+import { monitorClockSetBack } from '../timer/monitorClockSetBack';
+import { monitorTimerLevel } from '../timer/monitorTimerLevel';
 import type { AppStore } from './createAppStore';
 import { STORED_RECORDS } from './storedRecords';
 
@@ -14,6 +18,11 @@ export async function startApp(store: AppStore, services: Services): Promise<() 
 
   const stopFunctions = [
     ...STORED_RECORDS.map((record) => saveRecordOnChange(store, record)),
+    // First of the clock's listeners, so that the others read a session that has followed the clock.
+    monitorClockSetBack(store, services),
+    monitorAlerts(store, services),
+    monitorTimerLevel(store, services),
+    monitorLogQueue(store),
     monitorIdleConditions(store, services),
     monitorDatasetUpdates(store),
     monitorEntitlement(store, services),

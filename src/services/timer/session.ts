@@ -53,6 +53,13 @@ const reportDetailsSchema = z.object({
 });
 export type ReportDetails = z.infer<typeof reportDetailsSchema>;
 
+export const EMPTY_REPORT_DETAILS: ReportDetails = {
+  flightNumber: '',
+  registration: '',
+  airport: '',
+  procedure: null,
+};
+
 export const sessionSchema = z.object({
   id: z.string(),
   createdAt: z.number(),

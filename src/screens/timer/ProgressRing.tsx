@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { SPACING } from '../../components/theme/tokens';
+import { useTheme } from '../../components/theme/useTheme';
+
+const STROKE_FRACTION = 0.052;
+
+interface ProgressRingProps {
+  diameter: number;
+  /** The coloured part, from 0 to 1, clockwise from the top. */
+  fraction: number;
+  color: string;
+  accessibilityLabel: string;
+  children: ReactNode;
+}
+
+export function ProgressRing({
+  diameter,
+  fraction,
+  color,
+  accessibilityLabel,
+  children,
+}: ProgressRingProps): ReactElement {
+  const { colors, isDark } = useTheme();
+  const center = diameter / 2;
+  const strokeWidth = diameter * STROKE_FRACTION;
+  const circle = { cx: center, cy: center, r: center - strokeWidth / 2, strokeWidth, fill: 'none' };
+  const circumference = 2 * Math.PI * circle.r;
+
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={accessibilityLabel}
+      style={[styles.ring, { width: diameter, height: diameter }]}
+    >
+      <Svg width={diameter} height={diameter} style={styles.drawing}>
+        <Circle {...circle} stroke={isDark ? colors.surfaceVariant : colors.outline} />
+        <Circle
+          {...circle}
+          stroke={color}
+          strokeLinecap="round"
+          strokeDasharray={[circumference * fraction, circumference]}
+        />
+      </Svg>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center', marginBottom: SPACING.xs },
+  drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+});

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Panes } from '../../components/Panes';
+import { ScrollContent } from '../../components/ScrollContent';
+import { CONTENT_STYLES } from '../../components/theme/contentStyles';
+import { SPACING } from '../../components/theme/tokens';
+import { useLayout } from '../../components/useLayout';
+import type { Session } from '../../services/timer/session';
+import { SessionDetails } from './SessionDetails';
+import { SessionNotices } from './SessionNotices';
+import { SessionTimesCard } from './SessionTimesCard';
+import { PrimaryTimerActions, SecondaryTimerActions } from './TimerActions';
+import { BASE_RING_DIAMETER, TimerRing } from './TimerRing';
+import { useTimerLevel } from './useTimerLevel';
+
+const MIN_RING_DIAMETER = 232;
+const MAX_RING_DIAMETER = 480;
+
+/** The ring takes the share of the window's height that leaves the times visible beneath it. */
+function useRingDiameter(): number {
+  const { width, height } = useWindowDimensions();
+  const { isTablet, hasTwoPanes, hasLargeText } = useLayout();
+  if (hasTwoPanes) return Math.min(height * 0.58, width * 0.44, MAX_RING_DIAMETER);
+  if (isTablet) return Math.min(height * 0.39, MAX_RING_DIAMETER);
+  const minDiameter = hasLargeText ? BASE_RING_DIAMETER : MIN_RING_DIAMETER;
+  return Math.max(Math.min(height * 0.315, width * 0.8), minDiameter);
+}
+
+export function SessionView({ session }: { session: Session }): ReactElement {
+  const { isTablet, hasTwoPanes, hasLargeText } = useLayout();
+  const level = useTimerLevel(session);
+  const diameter = useRingDiameter();
+  // With large text the wrapped buttons would cover most of a phone, so the secondary ones scroll.
+  const areAllActionsDocked = isTablet || !hasLargeText;
+
+  const notices = <SessionNotices session={session} level={level} />;
+  const details = <SessionDetails session={session} />;
+  const secondaryActions = <SecondaryTimerActions session={session} />;
+  const footer = (
+    <View style={CONTENT_STYLES.footer}>
+      <PrimaryTimerActions level={level} />
+      {areAllActionsDocked && secondaryActions}
+    </View>
+  );
+
+  return (
+    <Panes
+      primaryFraction={0.56}
+      primary={
+        <>
+          <ScrollContent>
+            <View style={isTablet && styles.tabletRing}>
+              <TimerRing session={session} level={level} diameter={diameter} />
+            </View>
+            {!hasTwoPanes && notices}
+            <SessionTimesCard session={session} level={level} />
+            {!hasTwoPanes && details}
+            {!areAllActionsDocked && secondaryActions}
+          </ScrollContent>
+          {!hasTwoPanes && footer}
+        </>
+      }
+      secondary={
+        hasTwoPanes && (
+          <>
+            <ScrollContent>
+              {notices}
+              {details}
+            </ScrollContent>
+            {footer}
+          </>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabletRing: { flexGrow: 1, justifyContent: 'center', paddingBottom: SPACING.sm },
+});

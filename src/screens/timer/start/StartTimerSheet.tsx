@@ -1,0 +1,94 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { useState, type ReactElement } from 'react';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { InlineNotice } from '../../../components/InlineNotice';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { Sheet } from '../../../components/Sheet';
+import { MINUTE_MS } from '../../../services/clock/Clock';
+import { useAppDispatch, useAppSelector, useServices } from '../../../services/store/hooks';
+import { findStartTimeProblem, floorTime } from '../../../services/timer/startTime';
+import { selectRunningSession } from '../../../services/timer/timerSelectors';
+import { startTimer } from '../../../services/timer/timerThunks';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useOpenTab } from '../../navigation/useOpenTab';
+import { useClockValue } from '../../shared/useClockValue';
+import { useClockReadings } from '../useClockReadings';
+import { ClockTimeEntry, type PickerZone } from './ClockTimeEntry';
+import { QuickStartGrid } from './QuickStartGrid';
+
+export function StartTimerSheet({ navigation }: RootScreenProps<'StartTimerSheet'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const openTab = useOpenTab();
+  const { clock } = useServices();
+  const runningSession = useAppSelector(selectRunningSession);
+  const [sessionId] = useState(() => nanoid());
+  const [clockTimeMs, setClockTimeMs] = useState(() => floorTime(clock.getNowMs(), MINUTE_MS));
+  const [pickerZone, setPickerZone] = useState<PickerZone>(null);
+  const [unconfirmedStartAt, setUnconfirmedStartAt] = useState<number | null>(null);
+  const [refusal, setRefusal] = useState<string | null>(null);
+  const clockTimeProblem = useClockValue((nowMs) => findStartTimeProblem(clockTimeMs, nowMs, null));
+  const [clockTime] = useClockReadings(clockTimeMs);
+  const problem = refusal ?? clockTimeProblem;
+
+  function beginSession(startAt: number): void {
+    const startProblem = dispatch(startTimer(sessionId, startAt));
+    setUnconfirmedStartAt(null);
+    setRefusal(startProblem);
+    if (startProblem === null) openTab('TimerTab');
+  }
+
+  function requestStart(startAt: number): void {
+    if (runningSession && runningSession.id !== sessionId) setUnconfirmedStartAt(startAt);
+    else beginSession(startAt);
+  }
+
+  function changeClockTime(timeMs: number): void {
+    setClockTimeMs(timeMs);
+    setRefusal(null);
+  }
+
+  return (
+    <Sheet
+      title="When did the final step begin?"
+      onClose={navigation.goBack}
+      footer={
+        <>
+          {problem !== null && <InlineNotice tone="error" message={problem} />}
+          <Button
+            label={`Start from ${clockTime.text}`}
+            icon="play"
+            isDisabled={clockTimeProblem !== null}
+            onPress={() => requestStart(clockTimeMs)}
+          />
+        </>
+      }
+    >
+      <ScrollContent>
+        <AppText color="textSecondary">
+          The time runs from the beginning of the final anti-icing step, not from its end.
+        </AppText>
+        {pickerZone === null && <QuickStartGrid onSelect={requestStart} />}
+        <ClockTimeEntry
+          title="Clock time"
+          timeMs={clockTimeMs}
+          onChange={changeClockTime}
+          pickerZone={pickerZone}
+          onChangePickerZone={setPickerZone}
+        />
+      </ScrollContent>
+      {unconfirmedStartAt !== null && (
+        <ConfirmDialog
+          title="Replace the running timer?"
+          message="Do this only after a new treatment. The running timer is stopped and kept in the log."
+          confirmLabel="Replace timer"
+          cancelLabel="Keep running timer"
+          onConfirm={() => beginSession(unconfirmedStartAt)}
+          onCancel={() => setUnconfirmedStartAt(null)}
+        />
+      )}
+    </Sheet>
+  );
+}
