@@ -1,0 +1,298 @@
+import { act, screen } from '@testing-library/react-native';
+import { Circle } from 'react-native-svg';
+
+import { LIGHT_SNOW, SAMPLE_NOW_MS } from '../../../dev/fakes/sampleRecords';
+import { advanceClock, flushTimers, renderApp, restartApp, setDevice } from '../../../test/renderApp';
+import { listOutputs, listPendingAlerts } from '../../../test/serviceOutputs';
+import { advanceMinutes, getTimerRing, renderRunningTimer } from '../../../test/timerActions';
+import { pressControl } from '../../../test/userActions';
+import { getStatusFill, LIGHT_THEME } from '../../components/theme/tokens';
+import { SCHEDULER_TIMEOUT_MS } from '../../services/alerts/AlertScheduler';
+import { MINUTE_MS, SECOND_MS } from '../../services/clock/Clock';
+
+const TWENTY_MINUTES = { ...LIGHT_SNOW, weather: 'snowWithFreezingFog' } as const;
+const ALERTS_OFF = 'Alerts off — enable in system settings';
+
+describe('countdown', () => {
+  it('leads to the calculator while there is no session', async () => {
+    await renderApp();
+    await pressControl('tab', 'Timer');
+
+    await pressControl('button', 'Look up holdover time');
+
+    expect(screen.getByRole('tab', { name: 'HOT' })).toBeSelected();
+  });
+
+  it('shows the time remaining and the end times in both clocks', async () => {
+    const services = await renderRunningTimer();
+
+    await advanceClock(services, 16 * MINUTE_MS + 36 * SECOND_MS);
+
+    expect(getTimerRing().getByText('38:24')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Minimum, 06:07 UTC, 07:07 local')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Maximum, 07:02 UTC, 08:02 local')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [10, 'WITHIN HOT', '45:00'],
+    [50, 'INITIAL WARNING', '05:00'],
+    [53, 'LAST WARNING', '02:00'],
+    [58, 'HOT EXPIRED', '+03:00'],
+    [110, 'Maximum passed', '+55:00'],
+  ])('survives a restart after %i minutes as "%s"', async (minutes, expectedLabel, expectedCountdown) => {
+    const services = await renderRunningTimer();
+    await advanceMinutes(services, minutes);
+
+    await restartApp(services);
+    await pressControl('button', /^Open timer/);
+
+    expect(getTimerRing().getByText(expectedLabel)).toBeOnTheScreen();
+    expect(getTimerRing().getByText(expectedCountdown)).toBeOnTheScreen();
+  });
+
+  it('shows the next step after expiry', async () => {
+    await advanceMinutes(await renderRunningTimer(), 55);
+
+    expect(screen.getByText(/^Do a contamination check within 5 minutes/)).toBeOnTheScreen();
+  });
+
+  it('is expired from its start with a minimum of 0 minutes', async () => {
+    const services = await renderRunningTimer({
+      conditions: { ...TWENTY_MINUTES, temperatureC: -22 },
+      fluid: { fluidType: 'II' },
+    });
+
+    expect(getTimerRing().getByText('HOT EXPIRED')).toBeOnTheScreen();
+    expect(listPendingAlerts(services)).toEqual([]);
+  });
+
+  it('times an allowance time to its one end', async () => {
+    await renderRunningTimer({
+      conditions: { ...LIGHT_SNOW, weather: 'icePellets' },
+      fluid: { fluidId: 'clariant-safewing-mp-iv-launch' },
+    });
+
+    expect(getTimerRing().getByText('min:sec to allowance')).toBeOnTheScreen();
+    expect(screen.getByLabelText('End, 06:02 UTC, 07:02 local')).toBeOnTheScreen();
+  });
+
+  it('shows the end time as the large figure when the settings say so', async () => {
+    await renderRunningTimer({ settings: { endDisplay: 'device' } });
+
+    expect(getTimerRing().getByText('07:07')).toBeOnTheScreen();
+    expect(getTimerRing().getByText(/55:00 left/)).toBeOnTheScreen();
+  });
+
+  it('is not masked when the subscription lapses', async () => {
+    const services = await renderRunningTimer({ entitlement: { expiresAt: SAMPLE_NOW_MS + MINUTE_MS } });
+
+    await advanceMinutes(services, 5);
+
+    expect(screen.getByText('Type IV generic 100/0 · 0:55–1:50')).toBeOnTheScreen();
+  });
+
+  it('shows the outdated season banner', async () => {
+    await renderRunningTimer({ nowMs: Date.parse('2027-10-20T05:12:00Z') });
+
+    expect(screen.getByText('Outdated season')).toBeOnTheScreen();
+  });
+
+  it('keeps the cautions and the provenance limit of the result', async () => {
+    await renderRunningTimer({ conditions: { ...LIGHT_SNOW, authority: 'TC' }, fluid: { mixture: '50/50' } });
+
+    expect(screen.getByText(/Do not use 50\/50 on a cold-soaked wing/)).toBeOnTheScreen();
+    expect(screen.getByText('Not compared with TC’s own document.')).toBeOnTheScreen();
+  });
+
+  it('keeps the screen awake only while the Timer tab is visible', async () => {
+    const { keepAwake } = await renderRunningTimer();
+    expect(keepAwake.isActive).toBe(true);
+
+    await pressControl('tab', 'HOT');
+
+    expect(keepAwake.isActive).toBe(false);
+  });
+
+  it('renders nothing outside the ring on a tick', async () => {
+    const services = await renderRunningTimer();
+    const listTextProps = () =>
+      screen.getAllByText(/./, { includeHiddenElements: true }).map((text) => text.props);
+    const previousProps = listTextProps();
+
+    await advanceClock(services, SECOND_MS);
+
+    const ringTexts = getTimerRing().getAllByText(/./);
+    expect(listTextProps().filter((props) => !previousProps.includes(props))).toEqual(
+      ringTexts.map((text) => text.props),
+    );
+  });
+
+  it('keeps the time remaining and warns when the device clock is set back', async () => {
+    const services = await renderRunningTimer();
+    await advanceMinutes(services, 20);
+
+    await advanceMinutes(services, -10);
+
+    expect(getTimerRing().getByText('35:00')).toBeOnTheScreen();
+    expect(screen.getByText('Device clock set back')).toBeOnTheScreen();
+  });
+
+  it('shows the same end in the new local time after a time zone change', async () => {
+    let utcOffsetMinutes = 60;
+    const services = await renderRunningTimer({ getUtcOffsetMinutes: () => utcOffsetMinutes });
+
+    utcOffsetMinutes = -300;
+    await advanceClock(services, SECOND_MS);
+
+    expect(screen.getByLabelText('Minimum, 06:07 UTC, 01:07 local')).toBeOnTheScreen();
+  });
+});
+
+describe('alerts', () => {
+  it('fire at 15, 18 and 20 minutes of a 20-minute time, offline and with the app closed', async () => {
+    const services = await renderRunningTimer({
+      conditions: TWENTY_MINUTES,
+      switches: { network: 'offline' },
+    });
+    screen.unmount();
+
+    await advanceMinutes(services, 20);
+
+    expect(
+      services.alerts.deliveredAlerts.map(({ title, fireAt }) => [
+        title,
+        (fireAt - SAMPLE_NOW_MS) / MINUTE_MS,
+      ]),
+    ).toEqual([
+      ['Initial warning', 15],
+      ['Last warning', 18],
+      ['HOT EXPIRED', 20],
+    ]);
+  });
+
+  it('are listed once the permission is granted at the first start', async () => {
+    await renderRunningTimer({ switches: { alertPermission: 'grantedOnRequest' } });
+
+    expect(screen.getByText('Alerts set for 06:02, 06:05 and 06:07 UTC')).toBeOnTheScreen();
+  });
+
+  it('skip both warnings of a 2-minute time', async () => {
+    await renderRunningTimer({
+      conditions: { ...TWENTY_MINUTES, temperatureC: -4 },
+      fluid: { fluidType: 'I', mixture: null },
+      aircraft: { wingSurface: 'composite' },
+    });
+
+    expect(screen.getByText('Alerts set for 05:14 UTC')).toBeOnTheScreen();
+    expect(getTimerRing().getByText('WITHIN HOT')).toBeOnTheScreen();
+  });
+
+  it('leave the banner and the colour changes when the permission is denied', async () => {
+    const services = await renderRunningTimer({ switches: { alertPermission: 'denied' } });
+    const ringColors = [];
+
+    for (const minutes of [0, 50, 3, 2]) {
+      expect(screen.getByText(ALERTS_OFF)).toBeOnTheScreen();
+      expect(screen.queryByText(/^Alerts set/)).toBeNull();
+      await advanceMinutes(services, minutes);
+      ringColors.push(getTimerRing().UNSAFE_getAllByType(Circle).at(-1).props.stroke);
+    }
+
+    const statuses = ['statusNormal', 'statusInitialWarning', 'statusLastWarning', 'statusExpired'] as const;
+    expect(ringColors).toEqual(statuses.map((status) => getStatusFill(LIGHT_THEME, status).fill));
+  });
+
+  it.each([
+    ['denied', 'Enable', 'app settings'],
+    ['inexact', 'Allow', 'exact alarm settings'],
+  ] as const)(
+    'lead to the system settings when the permission is %s',
+    async (alertPermission, label, expectedLink) => {
+      const services = await renderRunningTimer({ switches: { alertPermission } });
+
+      await pressControl('button', label);
+
+      expect(listOutputs(services, 'links')).toEqual([expectedLink]);
+    },
+  );
+
+  it('lose the banner on return from the system settings', async () => {
+    const services = await renderRunningTimer({ switches: { alertPermission: 'denied' } });
+
+    services.switches.alertPermission = 'granted';
+    act(() => services.lifecycle.returnToForeground());
+    await flushTimers();
+
+    expect(screen.queryByText(ALERTS_OFF)).toBeNull();
+  });
+
+  it('are never called set while the scheduler does not answer', async () => {
+    await renderRunningTimer({ switches: { alertScheduling: 'hangs' } });
+    expect(screen.queryByText(/^Alerts set/)).toBeNull();
+
+    await flushTimers(2 * SCHEDULER_TIMEOUT_MS);
+
+    expect(screen.getByText('Alerts could not be set')).toBeOnTheScreen();
+  });
+
+  it('are set by Retry after a failure', async () => {
+    const services = await renderRunningTimer({ switches: { alertScheduling: 'fails' } });
+    services.switches.alertScheduling = 'succeeds';
+
+    await pressControl('button', 'Retry');
+
+    expect(screen.getByText(/^Alerts set for/)).toBeOnTheScreen();
+  });
+
+  it('open the Timer on a tap, also from behind a sheet', async () => {
+    const services = await renderRunningTimer();
+    await pressControl('tab', 'HOT');
+    await pressControl('button', /^Notes/);
+
+    act(() => services.alerts.pressAlert());
+    await flushTimers(600);
+
+    expect(screen.getByRole('timer')).toBeOnTheScreen();
+  });
+});
+
+describe('stop and reset', () => {
+  it.each(['Stop', 'Reset'])('keeps the session running when %s is cancelled', async (label) => {
+    await renderRunningTimer();
+    await pressControl('button', label);
+
+    await pressControl('button', 'Cancel');
+
+    expect(getTimerRing().getByText('WITHIN HOT')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Stop', 'STOPPED'],
+    ['Reset', 'No timer running'],
+  ])('%s cancels the alerts and shows "%s"', async (label, expectedText) => {
+    const services = await renderRunningTimer();
+    await pressControl('button', label);
+
+    await pressControl('button', `${label} timer`);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(listPendingAlerts(services)).toEqual([]);
+  });
+
+  it('keeps the countdown and its actions when a tablet rotates', async () => {
+    await renderRunningTimer({ deviceName: 'tabletPortrait' });
+
+    setDevice('tabletLandscape');
+
+    expect(getTimerRing().getByText('55:00')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
+  });
+
+  it('asks for the weather again for a new treatment after an hour', async () => {
+    await advanceMinutes(await renderRunningTimer(), 61);
+
+    await pressControl('button', 'New treatment');
+
+    expect(screen.getByText('Set the temperature')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,164 @@
+import { Platform } from 'react-native';
+import notifee, {
+  AlarmType,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+} from 'react-native-notify-kit';
+
+import { createNativeAlertScheduler } from './createNativeAlertScheduler';
+
+jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'));
+
+const NOW_MS = Date.parse('2027-01-09T05:12:00Z');
+const FIRE_AT = NOW_MS + 60_000;
+const CONTENT = { title: 'Last warning', body: 'Text', hasSound: true, hasVibration: true };
+const PRESS_EVENT = { type: EventType.PRESS, detail: {} };
+
+function createScheduler(platform = 'android') {
+  jest.replaceProperty(Platform, 'OS', platform);
+  return createNativeAlertScheduler(() => NOW_MS);
+}
+
+async function subscribeListener(scheduler) {
+  const listener = jest.fn();
+  scheduler.subscribeToPresses(listener);
+  await new Promise(setImmediate);
+  return listener;
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  notifee.getInitialNotification.mockResolvedValue(null);
+  notifee.createChannel.mockImplementation(async ({ id }) => id);
+});
+
+describe('schedule', () => {
+  it('sets a time-sensitive notification on an alarm clock trigger', async () => {
+    await createScheduler().schedule('abc', 'last', FIRE_AT, CONTENT);
+
+    expect(notifee.createTriggerNotification.mock.lastCall).toMatchObject([
+      {
+        id: `abc/last/${FIRE_AT}`,
+        title: 'Last warning',
+        android: {
+          channelId: 'last-sound-vibration',
+          smallIcon: 'ic_notification',
+          pressAction: { id: 'default' },
+        },
+        ios: { interruptionLevel: 'timeSensitive', sound: 'default' },
+      },
+      { type: TriggerType.TIMESTAMP, timestamp: FIRE_AT, alarmManager: { type: AlarmType.SET_ALARM_CLOCK } },
+    ]);
+  });
+
+  it.each([
+    [true, true, 'last-sound-vibration', 'default'],
+    [true, false, 'last-sound', 'default'],
+    [false, true, 'last-vibration', undefined],
+    [false, false, 'last', undefined],
+  ])(
+    'with sound %s and vibration %s uses the channel %s',
+    async (hasSound, hasVibration, expectedId, expectedSound) => {
+      await createScheduler().schedule('abc', 'last', FIRE_AT, { ...CONTENT, hasSound, hasVibration });
+
+      const [{ id, sound, vibration }] = notifee.createChannel.mock.lastCall;
+      expect([id, sound, vibration]).toEqual([expectedId, expectedSound, hasVibration]);
+      expect(notifee.createTriggerNotification.mock.lastCall[0].ios.sound).toBe(expectedSound);
+    },
+  );
+});
+
+describe('existing notifications', () => {
+  beforeEach(() => {
+    notifee.getTriggerNotificationIds.mockResolvedValue(['abc/expiry/3000', 'other/last/2000']);
+    notifee.getDisplayedNotifications.mockResolvedValue([{ id: 'abc/initial/1000' }, { id: 'countdown' }]);
+  });
+
+  it('are listed without the countdown', async () => {
+    expect(await createScheduler().listAlerts()).toEqual([
+      { sessionId: 'abc', level: 'expiry', fireAt: 3000 },
+      { sessionId: 'other', level: 'last', fireAt: 2000 },
+      { sessionId: 'abc', level: 'initial', fireAt: 1000 },
+    ]);
+  });
+
+  it('are cancelled for one session only', async () => {
+    await createScheduler().cancel('abc');
+
+    expect(notifee.cancelNotification.mock.calls).toEqual([['abc/expiry/3000'], ['abc/initial/1000']]);
+  });
+});
+
+describe('permissionStatus', () => {
+  const { AUTHORIZED, DENIED, NOT_DETERMINED } = AuthorizationStatus;
+  const { ENABLED, DISABLED } = AndroidNotificationSetting;
+
+  it.each([
+    ['everything allowed', AUTHORIZED, ENABLED, [], 'granted'],
+    ['notifications denied', DENIED, ENABLED, [], 'denied'],
+    ['no answer yet', NOT_DETERMINED, ENABLED, [], 'denied'],
+    ['exact alarms denied', AUTHORIZED, DISABLED, [], 'inexact'],
+    ['a blocked alert channel', AUTHORIZED, ENABLED, ['expiry-sound'], 'denied'],
+    ['a blocked countdown channel', AUTHORIZED, ENABLED, ['countdown'], 'granted'],
+  ])('reports %s', async (_case, authorizationStatus, alarm, blockedIds, expected) => {
+    notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus, android: { alarm } });
+    notifee.getChannels.mockResolvedValue(blockedIds.map((id) => ({ id, blocked: true })));
+
+    expect(await createScheduler().permissionStatus()).toBe(expected);
+  });
+});
+
+describe('setCountdown', () => {
+  const countdown = { title: 'HOT until 05:13 UTC', body: 'Type IV', endAt: FIRE_AT };
+
+  it('shows an ongoing chronometer that removes itself at the end', async () => {
+    await createScheduler().setCountdown(countdown);
+
+    expect(notifee.displayNotification.mock.lastCall[0].android).toMatchObject({
+      ongoing: true,
+      showChronometer: true,
+      chronometerDirection: 'down',
+      timestamp: FIRE_AT,
+      timeoutAfter: 60_000,
+    });
+  });
+
+  it('removes the notification for null', async () => {
+    await createScheduler().setCountdown(null);
+
+    expect(notifee.cancelNotification).toHaveBeenCalledWith('countdown');
+  });
+
+  it('shows nothing on iOS', async () => {
+    await createScheduler('ios').setCountdown(countdown);
+
+    expect(notifee.displayNotification).not.toHaveBeenCalled();
+  });
+});
+
+describe('subscribeToPresses', () => {
+  it.each(['onForegroundEvent', 'onBackgroundEvent'])('reports only the taps of %s', async (methodName) => {
+    const listener = await subscribeListener(createScheduler());
+    const [handleEvent] = notifee[methodName].mock.lastCall;
+
+    await handleEvent({ type: EventType.DELIVERED, detail: {} });
+    await handleEvent(PRESS_EVENT);
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports the notification that launched the app', async () => {
+    notifee.getInitialNotification.mockResolvedValue({ notification: { id: 'countdown' } });
+
+    expect(await subscribeListener(createScheduler())).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports a tap that arrived before the subscription', async () => {
+    const scheduler = createScheduler();
+    await notifee.onBackgroundEvent.mock.lastCall[0](PRESS_EVENT);
+
+    expect(await subscribeListener(scheduler)).toHaveBeenCalledTimes(1);
+  });
+});
