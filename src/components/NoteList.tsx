@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { preventUnitBreaks } from '../services/text/preventUnitBreaks';
 import { AppText } from './AppText';
 import { ListGroup } from './ListGroup';
 import { SPACING } from './theme/tokens';
@@ -17,7 +18,7 @@ export function NoteList({ title, notes }: NoteListProps): ReactElement | null {
       {notes.map(({ label, text, citation }) => (
         <View key={label ?? text} accessible style={styles.note}>
           {label ? <AppText variant="bodyStrong">{label}</AppText> : null}
-          <AppText>{text}</AppText>
+          <AppText>{preventUnitBreaks(text)}</AppText>
           <AppText variant="small" color="textSecondary">
             {citation}
           </AppText>

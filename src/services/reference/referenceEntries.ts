@@ -39,7 +39,7 @@ export const SNOW_INTENSITY_ENTRY: ReferenceEntry = {
   kind: 'snowIntensity',
   id: 'snowIntensity',
   title: 'Snow intensity',
-  subtitle: 'From visibility, daylight and temperature',
+  subtitle: 'From the visibility, by day or night',
   group: 'Decoding',
 };
 

@@ -57,7 +57,11 @@ export function ApplicationDetail({ guidelineId, onBack }: ApplicationDetailProp
           subtitle={`Outside air ${formatTemperatureBand(band)}`}
         />
         {steps.map((step, index) => (
-          <StepCard key={step.title} label={`Step ${index + 1} of ${steps.length}`} step={step} />
+          <StepCard
+            key={step.title}
+            label={steps.length === 1 ? 'Single step' : `Step ${index + 1} of ${steps.length}`}
+            step={step}
+          />
         ))}
         <GuidanceLists guidance={guidance} authority="FAA" />
       </ScrollContent>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { SPACING } from '../../../components/theme/tokens';
+import { preventUnitBreaks } from '../../../services/text/preventUnitBreaks';
 
 export function BulletList({ texts }: { texts: string[] }): ReactElement {
   return (
@@ -12,7 +13,7 @@ export function BulletList({ texts }: { texts: string[] }): ReactElement {
           <AppText aria-hidden color="textSecondary">
             •
           </AppText>
-          <AppText style={styles.text}>{text}</AppText>
+          <AppText style={styles.text}>{preventUnitBreaks(text)}</AppText>
         </View>
       ))}
     </View>

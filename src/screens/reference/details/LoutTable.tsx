@@ -93,6 +93,6 @@ export function LoutTable({ listings, unit }: LoutTableProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
-  mixture: { flex: 4 },
-  value: { flex: 5, textAlign: 'right' },
+  mixture: { flex: 1 },
+  value: { flex: 1, textAlign: 'right' },
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { SegmentedControl, type Segment } from '../../../components/SegmentedControl';
+import { useLayout } from '../../../components/useLayout';
 import { formatTemperatureBand } from '../../../services/holdover/temperature';
 import {
   APPLICATION_FILTER_BANDS,
@@ -33,6 +34,7 @@ export function ApplicationListScreen({
   navigation,
   route,
 }: ReferenceScreenProps<'ApplicationList'>): ReactElement {
+  const { hasLargeText } = useLayout();
   const [method, setMethod] = useState<ApplicationMethod | null>(null);
   const [fluidType, setFluidType] = useState(route.params?.fluidType ?? null);
   const [band, setBand] = useState<string | null>(null);
@@ -58,7 +60,7 @@ export function ApplicationListScreen({
             segments={BAND_SEGMENTS}
             value={band}
             onChange={setBand}
-            hasTwoColumns
+            hasTwoColumns={!hasLargeText}
           />
         </>
       }

@@ -121,6 +121,6 @@ export function ListDetailScreen({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
-  filters: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  search: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  filters: { gap: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
 });

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SPACING } from '../../../components/theme/tokens';
 import { createStylesHook } from '../../../components/theme/useTheme';
 import { formatMinuteRange, formatTimeRange, MASKED_TIME } from '../../../services/holdover/formatHoldover';
 import type { GridCell, TableGrid } from '../../../services/reference/tables/tableGrid';
@@ -54,6 +53,11 @@ export function GridCellView(props: GridCellViewProps): ReactElement {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  cell: { alignItems: 'center', justifyContent: 'center' },
-  highlighted: { borderRadius: SPACING.sm, backgroundColor: colors.primary },
+  cell: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderLeftWidth: 1,
+    borderLeftColor: colors.outline,
+  },
+  highlighted: { borderLeftColor: colors.primary, backgroundColor: colors.primary },
 }));

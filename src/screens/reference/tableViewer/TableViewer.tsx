@@ -1,9 +1,13 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
+import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { InlineNotice } from '../../../components/InlineNotice';
 import { Screen } from '../../../components/Screen';
+import { CONTENT_STYLES } from '../../../components/theme/contentStyles';
+import { SPACING } from '../../../components/theme/tokens';
 import { FLAP_LABELS } from '../../../services/aircraft/aircraft';
 import { selectDataset } from '../../../services/dataset/datasetSelectors';
 import { formatSeason, getProvenanceLimits } from '../../../services/dataset/edition';
@@ -56,8 +60,16 @@ export function TableViewer({ authority, table, query, onBack }: TableViewerProp
       onBack={onBack}
       actions={!onBack && fullScreenButton}
     >
-      <AutoScrollContent targetBottom={highlightBottom}>
+      {/* Outside the scrolling content, because the scroll to a highlighted cell would hide them. */}
+      <View style={[CONTENT_STYLES.footer, styles.limits]}>
         <OutdatedSeasonBanner edition={edition} />
+        {getProvenanceLimits(authority, page.hasDegreeSpecificGrid).map((limit) => (
+          <Card key={limit}>
+            <InlineNotice tone="neutral" message={limit} />
+          </Card>
+        ))}
+      </View>
+      <AutoScrollContent targetBottom={highlightBottom}>
         <TitleCard
           icon={KIND_ICONS.table}
           title={page.title}
@@ -66,9 +78,6 @@ export function TableViewer({ authority, table, query, onBack }: TableViewerProp
           {query && hasHighlight && (
             <InlineNotice tone="info" message={`Highlighted: ${formatConditions(query, unit)}`} />
           )}
-          {getProvenanceLimits(authority, page.hasDegreeSpecificGrid).map((limit) => (
-            <InlineNotice key={limit} tone="neutral" message={limit} />
-          ))}
         </TitleCard>
         {!isUnlocked && (
           <Banner
@@ -92,3 +101,7 @@ export function TableViewer({ authority, table, query, onBack }: TableViewerProp
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  limits: { paddingTop: 0, paddingBottom: SPACING.sm },
+});

@@ -7,11 +7,12 @@ import {
 /** At a larger text scale, the fixed column would leave no room for a cell on a 360 pt phone. */
 export const MAX_GRID_FONT_SCALE = 1.5;
 
-const MIN_CELL_WIDTH = 72;
+/** Cells narrow to the minimum only if that makes every column fit. */
+const CELL_WIDTHS = { minimum: 72, scrolling: 84 };
 const MIXTURE_WIDTH = 44;
 const ROW_HEADER_SIZES = {
   temperature: { width: 86, height: 44 },
-  weather: { width: 144, height: 44 },
+  weather: { width: 106, height: 44 },
   longWeather: { width: 144, height: 68 },
 };
 
@@ -40,20 +41,24 @@ export function getGridLayout(grid: TableGrid, gridWidth: number, fontScale: num
   const labelWidth = rowHeaderSize.width * scale;
   const mixtureWidth = getGridRows(grid).some((row) => row.mixture !== null) ? MIXTURE_WIDTH * scale : 0;
   const scrollingWidth = gridWidth - labelWidth - mixtureWidth;
-  const cellWidth = Math.max(MIN_CELL_WIDTH * scale, scrollingWidth / grid.columnLabels.length);
+  const columnCount = grid.columnLabels.length;
+  const fitsAllColumns = scrollingWidth >= columnCount * CELL_WIDTHS.minimum * scale;
+  const cellWidth = fitsAllColumns
+    ? scrollingWidth / columnCount
+    : Math.max(CELL_WIDTHS.minimum, Math.min(CELL_WIDTHS.scrolling * scale, scrollingWidth));
   return {
     labelWidth,
     mixtureWidth,
     cellWidth,
     rowHeight: Math.round(rowHeaderSize.height * scale),
-    visibleColumnCount: Math.max(1, Math.floor(scrollingWidth / (MIN_CELL_WIDTH * scale))),
+    visibleColumnCount: fitsAllColumns ? columnCount : Math.max(1, Math.floor(scrollingWidth / cellWidth)),
   };
 }
 
 /** Returns the horizontal offset that puts the highlighted column in the middle of the whole visible columns. */
 export function getHighlightScrollOffset(grid: TableGrid, layout: GridLayout): number {
   const columnIndex = findHighlightPosition(grid)?.columnIndex ?? 0;
-  const precedingColumnCount = Math.floor((layout.visibleColumnCount - 1) / 2);
+  const precedingColumnCount = Math.floor(layout.visibleColumnCount / 2);
   return Math.max(0, columnIndex - precedingColumnCount) * layout.cellWidth;
 }
 

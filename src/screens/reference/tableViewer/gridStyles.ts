@@ -16,7 +16,7 @@ export const useGridStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
-  fixedColumn: { borderRightWidth: 1, borderRightColor: colors.outline },
+  fixedColumn: { backgroundColor: colors.surfaceVariant },
   headerRow: {
     flexDirection: 'row',
     alignItems: 'center',

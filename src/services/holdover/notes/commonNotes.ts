@@ -24,7 +24,7 @@ export const TYPE_I_APPLICATION_NOTES = citeTables(
 export const DEGREE_SPECIFIC_NOTES = [
   ...citeGeneralInformation(
     34,
-    'A degree-specific time holds for the temperature that you entered. Confirm at take-off that the temperature and weather are still current.',
+    'A degree-specific time holds for one temperature only. Confirm at take-off that the temperature and weather are still current.',
   ),
   ...citeGeneralInformation(
     32,

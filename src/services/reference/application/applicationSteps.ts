@@ -40,9 +40,9 @@ function createTwoSteps(
   antiIcingTexts: string[],
 ): ApplicationStep[] {
   const deIcingTexts = isInBand(row.band, 0)
-    ? [`Clean the aircraft with hot water, or with a heated mixture of ${deIcingFluid}.`]
+    ? [`Clean the aircraft with hot water, or with a heated ${deIcingFluid} mixture.`]
     : [
-        `Clean the aircraft with a heated mixture of ${deIcingFluid}.`,
+        `Clean the aircraft with a heated ${deIcingFluid} mixture.`,
         'Its freezing point must be no warmer than the outside air.',
       ];
   return [
@@ -76,7 +76,7 @@ export function createTypeIIAndIVSteps(row: ApplicationRow): StepsByMethod {
         'If the aircraft is already clean, the fluid need not be heated.',
       ]),
     ],
-    twoStep: createTwoSteps(row, 'any fluid type, I to IV', [
+    twoStep: createTwoSteps(row, 'Type I, II, III or IV', [
       'Coat the clean surfaces with Type II or Type IV, heated or not.',
     ]),
   };
@@ -92,6 +92,6 @@ export function createTypeIIISteps(row: ApplicationRow): StepsByMethod {
         coatingText,
       ]),
     ],
-    twoStep: createTwoSteps(row, 'any fluid type, I to IV', [coatingText]),
+    twoStep: createTwoSteps(row, 'Type I, II, III or IV', [coatingText]),
   };
 }

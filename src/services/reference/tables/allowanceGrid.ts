@@ -2,9 +2,8 @@ import type { AllowanceRow, AllowanceTable } from '../../dataset/datasetFile';
 import { getTemperatureBand, isInBand } from '../../dataset/temperatureBand';
 import { ICE_PELLET_WEATHERS, INTENSITIES } from '../../dataset/vocabulary';
 import type { HoldoverQuery } from '../../holdover/holdoverTypes';
-import { formatTemperatureBand } from '../../holdover/temperature';
 import { formatWeather } from '../../holdover/weatherLabels';
-import type { GridCell, TableGrid } from './tableGrid';
+import { formatBandHeader, type GridCell, type TableGrid } from './tableGrid';
 
 /** Every allowance time requires this speed (GI p. 19), so a cell shows only a higher one. */
 const BASE_ROTATION_SPEED_KT = 100;
@@ -40,7 +39,7 @@ export function createAllowanceGrid(table: AllowanceTable, query: HoldoverQuery 
     title: 'Allowance times',
     rowAxis: 'weather',
     timeFormat: 'minutes',
-    columnLabels: bands.map(formatTemperatureBand),
+    columnLabels: bands.map(formatBandHeader),
     rowGroups,
   };
 }

@@ -10,9 +10,9 @@ import { isInBand } from '../../dataset/temperatureBand';
 import type { Restriction } from '../../dataset/vocabulary';
 import { findColumnIndex } from '../../holdover/findTableCell';
 import type { HoldoverQuery } from '../../holdover/holdoverTypes';
-import { formatTemperature, formatTemperatureBand } from '../../holdover/temperature';
+import { formatTemperature } from '../../holdover/temperature';
 import { formatWeather } from '../../holdover/weatherLabels';
-import type { GridCell, GridRowGroup, TableGrid } from './tableGrid';
+import { formatBandHeader, type GridCell, type GridRowGroup, type TableGrid } from './tableGrid';
 
 const RESTRICTION_LABELS: Record<Restriction, string> = {
   aboveZeroOnly: 'above 0 °C',
@@ -45,7 +45,7 @@ function groupRowsByBand(
   getCells: (row: HoldoverRow) => (GridCell | null)[],
 ): GridRowGroup[] {
   return [...new Set(rows.map((row) => row.band))].map((band) => ({
-    label: formatTemperatureBand(band),
+    label: formatBandHeader(band),
     rows: rows
       .filter((row) => row.band === band)
       .map((row) => ({ mixture: row.mixture, cells: getCells(row) })),

@@ -1,4 +1,5 @@
 import type { MinuteRange } from '../../holdover/formatHoldover';
+import { formatTemperatureBand } from '../../holdover/temperature';
 
 export interface GridCell extends MinuteRange {
   /** A condition of this cell alone, such as "above 0 °C". */
@@ -25,6 +26,11 @@ export interface TableGrid {
   timeFormat: 'hoursAndMinutes' | 'minutes';
   columnLabels: string[];
   rowGroups: GridRowGroup[];
+}
+
+/** The no-break space makes every band wrap before "to". */
+export function formatBandHeader(band: string): string {
+  return formatTemperatureBand(band).replace(' to ', ' to\u00a0');
 }
 
 export function getGridRows(grid: TableGrid): GridRow[] {

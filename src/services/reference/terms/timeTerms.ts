@@ -106,6 +106,10 @@ export const TIME_TERMS: Article[] = [
       ),
       ...DEGREE_SPECIFIC_NOTES,
       ...citeGeneralInformation(
+        33,
+        'For some fluids the database just repeats the standard time below −14 °C, or below −25 °C.',
+      ),
+      ...citeGeneralInformation(
         34,
         'An operator who uses them in an app should verify the values against the FAA’s database, yearly and after each update, and keep a record.',
       ),

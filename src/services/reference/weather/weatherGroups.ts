@@ -53,7 +53,7 @@ const DEFINITIONS: Record<WeatherWithoutIcePellets, Omit<Article, 'id' | 'title'
   },
   snow: {
     summary: 'Snow, snow grains or snow pellets, with or without ice crystals.',
-    metarCodes: ['-SN', 'SN', '+SN', 'SHSN', 'SG', 'GS'],
+    metarCodes: ['-SN', 'SN', '+SN', 'SHSN', 'SG', 'GS (US)'],
     paragraphs: citeTables(
       74,
       'The intensity comes from visibility, daylight and temperature (Table 57), because the METAR’s own can be too low. At night and −6 °C, -SN with 1 SM counts as moderate.',
