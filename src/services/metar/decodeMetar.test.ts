@@ -70,7 +70,7 @@ describe('decodeMetar', () => {
     });
   });
 
-  it.each(['240V300', 'R22L/4000VP6000FT/D', 'VCSH', 'BKN008///', '//////CB', 'VV///', 'NCD'])(
+  it.each(['240V300', 'R22L/4000VP6000FT/D', 'R/SNOCLO', 'VCSH', 'BKN008///', '//////CB', 'VV///', 'NCD'])(
     'ignores %s before the temperature',
     (group) => {
       expect(decodeGroups(`2000 -SN ${group} M02/M03`)).toMatchObject({

@@ -1,11 +1,9 @@
-const MINUTE_MS = 60_000;
+import { HOUR_MS, MINUTE_MS } from '../clock/Clock';
+
 /** Stations issue a report some minutes before its nominal time, and a device clock can be slow. */
 const FUTURE_TOLERANCE_MS = 15 * MINUTE_MS;
 /** Newest first. Day 31 can lie two months back, and day 1 in the next month within the tolerance. */
 const MONTH_OFFSETS = [1, 0, -1, -2];
-
-/** Routine reports are issued at least hourly, so an older report has been superseded. */
-export const MAX_CURRENT_AGE_MINUTES = 60;
 
 /** Returns the most recent occurrence of `timeGroup` (DDHHMM, UTC), or null if it is not a valid time. */
 export function resolveObservationTime(timeGroup: string, now: Date): Date | null {
@@ -22,6 +20,7 @@ export function resolveObservationTime(timeGroup: string, now: Date): Date | nul
   return candidates.find((date) => date.getUTCDate() === day && date.getTime() <= latestTimeMs) ?? null;
 }
 
-export function getAgeMinutes(observedAt: Date, now: Date): number {
-  return Math.max(0, Math.floor((now.getTime() - observedAt.getTime()) / MINUTE_MS));
+/** Routine reports are issued at least hourly, so an older report has been superseded. */
+export function isObservationOld(observedAt: Date, nowMs: number): boolean {
+  return nowMs - observedAt.getTime() > HOUR_MS;
 }

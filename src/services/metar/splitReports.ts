@@ -20,7 +20,7 @@ const SEPARATOR_PATTERN = /(?:[\s"'“”‘’;]|[.,](?!\d))+/g;
 
 /** Captures the report type, the station, the time, and the next group without consuming it. */
 const HEADER_PATTERN =
-  /\b((?:(?:METAR|SPECI|TAF|AMD|COR):? )*)([A-Z][A-Z\d]{3}) (?:(?:METAR|SPECI|COR) )?(\d{6})Z?\b(?= ?(\S*))/g;
+  /\b((?:(?:METAR|SPECI|TAF|AMD|COR):? ){0,3})([A-Z][A-Z\d]{3}) (?:(?:METAR|SPECI|COR) )?(\d{6})Z?\b(?= ?(\S*))/g;
 const OPENING_GROUP_PATTERN = /^(?:AUTO|COR|CC[A-Z]|NIL)|(?:KT|MPS|KMH)$/;
 const VALIDITY_PERIOD_PATTERN = /\b\d{4}\/\d{4}\b/;
 const FORECAST_TYPE_PATTERN = /TAF:? (?:AMD |COR )*$/;
