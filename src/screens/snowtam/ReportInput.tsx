@@ -69,7 +69,7 @@ export function ReportInput({ onDecoded }: { onDecoded: () => void }): ReactElem
     <View style={styles.form}>
       <InputBox
         aria-label="Report text"
-        placeholder="Paste one report or a whole briefing"
+        placeholder="Paste a report or a briefing"
         multiline
         autoCapitalize="characters"
         spellCheck={false}

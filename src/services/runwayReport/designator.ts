@@ -1,8 +1,8 @@
-const OPPOSITE_SIDES: Record<string, string> = { L: 'R', C: 'C', R: 'L' };
+const OPPOSITE_SIDES: Record<string, string> = { L: 'R', C: 'C', R: 'L', T: 'T' };
 
-/** Accepts one direction ('09L') or both ('09L/27R'). */
+/** Accepts one direction ('09L') or both ('09L/27R'). Northern Canada adds T for a true bearing. */
 export function isValidDesignator(designator: string): boolean {
-  return /^(?:0[1-9]|[12]\d|3[0-6])[LCR]?(?:\/(?:0[1-9]|[12]\d|3[0-6])[LCR]?)?$/.test(designator);
+  return /^(?:0[1-9]|[12]\d|3[0-6])[LCRT]?(?:\/(?:0[1-9]|[12]\d|3[0-6])[LCRT]?)?$/.test(designator);
 }
 
 /** Returns '27R' for '09L', and null unless `designator` is one valid direction. */

@@ -1,4 +1,5 @@
 import type { ConditionCode } from './brakingAction';
+import { isValidDesignator } from './designator';
 import type { FieldError, FieldName } from './runwayReportTypes';
 
 export const THIRD_INDEXES = [0, 1, 2];
@@ -37,6 +38,10 @@ export function parseReportedNumber(text: string): number | null {
 
 export function parseConditionCodes(rawText: string): Triple<ConditionCode> {
   return parseTriple(rawText, /^[0-6]$/, (part) => Number(part) as ConditionCode);
+}
+
+export function checkDesignator(rawText: string): FieldCheck {
+  return { rawText, isValid: isValidDesignator(rawText) };
 }
 
 /** Returns an error for each invalid field of a runway. A null check stands for an omitted optional field. */

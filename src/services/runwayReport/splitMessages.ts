@@ -73,6 +73,13 @@ function isContinuation(family: Family, gap: string): boolean {
   return findMessageEnd(family, gap) === gap.length;
 }
 
+/** Tells whether `header` is empty, or only repeats the aerodrome inside the titled SNOWTAM at `range`. */
+function isRedundantHeader(header: string | null, range: MessageRange, text: string): boolean {
+  if (header === null || !/^[A-Z]{4}\s$/.test(header)) return header === '';
+  const currentHeader = text.slice(range.headerStart, range.bodyStart);
+  return currentHeader.includes('(SNOWTAM') && currentHeader.includes(header.trim());
+}
+
 function findMessageRanges(text: string): MessageRange[] {
   const ranges: MessageRange[] = [];
   let previousAnchorEnd = 0;
@@ -84,7 +91,7 @@ function findMessageRanges(text: string): MessageRange[] {
     const isAdjacent = currentRange?.family === family && currentRange.lastAnchorEnd === previousAnchorEnd;
     const lastAnchorEnd = anchor.index + anchor[0].length;
 
-    if (header === '' && isAdjacent && isContinuation(family, gap)) {
+    if (isAdjacent && isRedundantHeader(header, currentRange, text) && isContinuation(family, gap)) {
       currentRange.lastAnchorEnd = lastAnchorEnd;
     } else if (header !== null) {
       ranges.push({

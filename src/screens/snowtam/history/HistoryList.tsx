@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ListCell } from '../../../components/ListCell';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { SPACING } from '../../../components/theme/tokens';
+import { useLayout } from '../../../components/useLayout';
 import { VirtualList } from '../../../components/VirtualList';
 import { loadDecodeHistory } from '../../../services/runwayReport/history/decodeHistoryThunks';
 import { useAppDispatch, useAppSelector } from '../../../services/store/hooks';
@@ -18,6 +19,7 @@ interface HistoryListProps {
 
 export function HistoryList({ header, onOpened }: HistoryListProps): ReactElement {
   const dispatch = useAppDispatch();
+  const { isTablet } = useLayout();
   const decodes = useAppSelector((state) => state.decodeHistory.decodes);
 
   useEffect(() => {
@@ -27,7 +29,7 @@ export function HistoryList({ header, onOpened }: HistoryListProps): ReactElemen
   return (
     <VirtualList
       data={decodes}
-      initialNumToRender={6}
+      initialNumToRender={isTablet ? 12 : 6}
       ListHeaderComponent={
         <>
           {header}

@@ -56,6 +56,7 @@ export const HistoryRow = memo(function HistoryRow({ decode, onOpened }: History
   const age = useReportAge(decode.summary);
   const { title, description, lowestCode, hasErrors } = decode.summary;
   const subtitle = hasErrors ? `${description} · partly unreadable` : description;
+  const ageLabel = age.freshness === 'expired' ? `Expired · ${age.label}` : age.label;
 
   function openEntry(): void {
     dispatch(setOpenDecode(decode));
@@ -73,7 +74,7 @@ export const HistoryRow = memo(function HistoryRow({ decode, onOpened }: History
   return (
     <View style={[styles.row, getSelectionStyle(isSelected)]}>
       <Touchable
-        aria-label={`${title}, ${subtitle}, ${age.label}${lowestCode === null ? '' : `, lowest code ${lowestCode}`}`}
+        aria-label={`${title}, ${subtitle}, ${ageLabel}${lowestCode === null ? '' : `, lowest code ${lowestCode}`}`}
         aria-selected={isSelected}
         onPress={openEntry}
         style={styles.entry}
@@ -87,7 +88,7 @@ export const HistoryRow = memo(function HistoryRow({ decode, onOpened }: History
           <View style={styles.age}>
             <Icon name={age.icon} size={14} color={TONES[age.tone].color} />
             <AppText variant="caption" color={TONES[age.tone].color} style={styles.texts}>
-              {age.label}
+              {ageLabel}
             </AppText>
           </View>
         </View>
@@ -108,8 +109,9 @@ const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: TOUCH_TARGET.primary,
-    height: TOUCH_TARGET.primary,
+    minWidth: TOUCH_TARGET.primary,
+    minHeight: TOUCH_TARGET.primary,
+    padding: SPACING.xs,
     borderRadius: RADIUS.control,
   },
   tileCaption: { marginTop: -SPACING.xs },

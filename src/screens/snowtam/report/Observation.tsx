@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
@@ -10,19 +10,19 @@ import { useRowStyles } from './useRowStyles';
 
 /** The time, validity and age of a report or of one runway. */
 export function Observation({ title, validity }: { title?: string; validity: Validity }): ReactElement {
-  const styles = useRowStyles();
-  const { label, tone, icon } = useReportAge(validity);
+  const rowStyles = useRowStyles();
+  const { label, tone, icon, freshness } = useReportAge(validity);
   const { observedAt, expiresAt } = validity;
   return (
-    <View accessible style={styles.spread}>
-      <View style={styles.fitted}>
+    <View accessible style={rowStyles.spread}>
+      <View style={styles.texts}>
         {title ? <AppText variant="bodyStrong">{title}</AppText> : null}
         <AppText variant="caption" color="textSecondary">
           {observedAt === null ? 'No observation time' : `Observed ${formatReportTime(observedAt)}`}
         </AppText>
         {expiresAt !== null && (
-          <AppText variant="caption" color="textSecondary">
-            Valid until {formatReportTime(expiresAt)}
+          <AppText variant="caption" color={freshness === 'expired' ? 'statusExpired' : 'textSecondary'}>
+            {freshness === 'expired' ? 'Expired' : 'Valid until'} {formatReportTime(expiresAt)}
           </AppText>
         )}
       </View>
@@ -30,3 +30,7 @@ export function Observation({ title, validity }: { title?: string; validity: Val
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  texts: { flexGrow: 1, flexBasis: 168 },
+});

@@ -5,12 +5,15 @@ import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
 import { SearchField } from '../../../components/SearchField';
 import { CONTENT_STYLES } from '../../../components/theme/contentStyles';
 import { SPACING } from '../../../components/theme/tokens';
 import { VirtualList } from '../../../components/VirtualList';
 import { getDecodeResult } from '../../../services/runwayReport/history/getDecodeResult';
 import type { SavedDecode } from '../../../services/runwayReport/history/savedDecode';
+import { useRootNavigation } from '../../navigation/routes';
 import { RemarkRow } from './RemarkRow';
 import { createReportRows, type ReportRow } from './reportRows';
 import { ReportSummary } from './ReportSummary';
@@ -29,7 +32,14 @@ const RowContent = memo(function RowContent({ row }: { row: ReportRow }): ReactE
         />
       );
     case 'runway':
-      return <RunwayCard runwayKey={row.key} runway={row.runway} report={row.report} />;
+      return (
+        <RunwayCard
+          runwayKey={row.key}
+          runway={row.runway}
+          report={row.report}
+          showsAerodrome={row.showsAerodrome}
+        />
+      );
     case 'remarks':
       return (
         <Card title={row.title}>
@@ -57,6 +67,20 @@ function renderRow({ item }: ListRenderItemInfo<ReportRow>): ReactElement {
   );
 }
 
+function MatrixLink(): ReactElement {
+  const navigation = useRootNavigation();
+  return (
+    <ListGroup>
+      <ListRow
+        icon="table"
+        title="What the codes mean"
+        subtitle="Runway condition assessment matrix"
+        onPress={() => navigation.navigate('RunwayMatrix')}
+      />
+    </ListGroup>
+  );
+}
+
 export function ReportList({ decode }: { decode: SavedDecode }): ReactElement {
   const [searchQuery, setSearchQuery] = useState('');
   const result = getDecodeResult(decode.rawText, decode.savedAt);
@@ -78,18 +102,15 @@ export function ReportList({ decode }: { decode: SavedDecode }): ReactElement {
         initialNumToRender={5}
         ListHeaderComponent={
           result.otherText.length > 0 && !aerodromeQuery ? (
-            <Banner
-              tone="warning"
-              message="Some text was not decoded. It is shown at the end."
-              style={styles.row}
-            />
+            <Banner tone="warning" message="Undecoded text is shown at the end." style={styles.row} />
           ) : null
         }
+        ListFooterComponent={decode.summary.lowestCode === null || aerodromeQuery ? null : MatrixLink}
         ListEmptyComponent={
           <EmptyState
             icon="magnify"
             title="No matching aerodrome"
-            message="Search by the code in the report, such as ENGM."
+            message="Search by its code, such as ENGM."
           />
         }
       />

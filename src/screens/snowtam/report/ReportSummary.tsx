@@ -45,11 +45,7 @@ export function ReportSummary({ report, isSuperseded, showsAerodrome }: ReportSu
         </Card>
       )}
       {freshness === 'expired' && (
-        <Banner
-          tone="error"
-          title="Past its validity"
-          message="Conditions may have changed. Get a current report."
-        />
+        <Banner tone="error" title="Past its validity" message="Get a current report." />
       )}
       {isSuperseded && (
         <Banner
@@ -59,11 +55,7 @@ export function ReportSummary({ report, isSuperseded, showsAerodrome }: ReportSu
         />
       )}
       {report.format === 'legacySnowtam' && (
-        <Banner
-          tone="warning"
-          title="Format used until 2021"
-          message="It gives deposits and friction, and no runway condition codes."
-        />
+        <Banner tone="warning" title="Format used until 2021" message="It has no runway condition codes." />
       )}
       {reportErrors.length > 0 && (
         <Banner

@@ -23,9 +23,11 @@ interface RunwayCardProps {
   runwayKey: string;
   runway: RunwayReadout;
   report: RunwayReport;
+  /** In a briefing, the aerodrome's heading may have scrolled out of view. */
+  showsAerodrome: boolean;
 }
 
-export function RunwayCard({ runwayKey, runway, report }: RunwayCardProps): ReactElement {
+export function RunwayCard({ runwayKey, runway, report, showsAerodrome }: RunwayCardProps): ReactElement {
   const dispatch = useAppDispatch();
   const rowStyles = useRowStyles();
   const isReversed = useAppSelector((state) => state.decodeHistory.reversedRunwayKeys.includes(runwayKey));
@@ -34,14 +36,22 @@ export function RunwayCard({ runwayKey, runway, report }: RunwayCardProps): Reac
   const criticalCode = CRITICAL_CODES.find((code) =>
     sections.some(({ conditionCode }) => conditionCode === code),
   );
+  const isClosed = notices.some(({ kind }) => kind === 'closed');
   const hasOwnTimes = runway.observedAt !== report.observedAt || runway.expiresAt !== report.expiresAt;
 
   return (
     <Card>
       <View style={rowStyles.spread}>
-        <AppText role="heading" variant="heading">
-          Runway {isReversed ? oppositeDesignator : designator}
-        </AppText>
+        <View>
+          {showsAerodrome && (
+            <AppText variant="label" color="textSecondary">
+              {report.aerodrome}
+            </AppText>
+          )}
+          <AppText role="heading" variant="heading">
+            Runway {isReversed ? oppositeDesignator : designator}
+          </AppText>
+        </View>
         {oppositeDesignator !== null && (
           <SegmentedControl
             accessibilityLabel="Runway direction"
@@ -62,7 +72,7 @@ export function RunwayCard({ runwayKey, runway, report }: RunwayCardProps): Reac
       {notices.map((notice, index) => (
         <RemarkRow key={index} remark={notice} />
       ))}
-      {criticalCode !== undefined && (
+      {criticalCode !== undefined && !isClosed && (
         <Banner
           tone="error"
           title={`Code ${criticalCode}: braking ${BRAKING_ACTION_LABELS[criticalCode].toLowerCase()}`}

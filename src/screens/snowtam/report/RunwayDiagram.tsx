@@ -25,19 +25,22 @@ function Threshold(): ReactElement {
 
 function SectionBlock({ section, label }: { section: RunwaySection; label: string }): ReactElement {
   const navigation = useRootNavigation();
-  const { conditionCode, assessment } = section;
+  const { conditionCode, assessment, contaminants } = section;
   const { fill, onFill } = getConditionCodeFill(conditionCode);
   const blockStyle = [styles.block, { backgroundColor: fill }];
-  const figure = (
-    <AppText variant="figure" style={{ color: onFill }}>
-      {conditionCode ?? '–'}
-    </AppText>
-  );
 
   if (conditionCode === null) {
     return (
       <View aria-hidden style={blockStyle}>
-        {figure}
+        <AppText
+          variant="small"
+          isCentered
+          numberOfLines={3}
+          maxFontSizeMultiplier={1}
+          style={{ color: onFill }}
+        >
+          {contaminants.map(({ name }) => name).join(' + ')}
+        </AppText>
       </View>
     );
   }
@@ -48,7 +51,9 @@ function SectionBlock({ section, label }: { section: RunwaySection; label: strin
       onPress={() => navigation.navigate('RunwayMatrix', { conditionCode })}
       style={blockStyle}
     >
-      {figure}
+      <AppText variant="figure" style={{ color: onFill }}>
+        {conditionCode}
+      </AppText>
     </Touchable>
   );
 }
@@ -91,7 +96,8 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    height: TOUCH_TARGET.primary,
+    minHeight: TOUCH_TARGET.primary,
+    paddingHorizontal: SPACING.xs,
     borderRadius: SPACING.xs,
   },
 });

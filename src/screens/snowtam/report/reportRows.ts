@@ -8,7 +8,7 @@ const TEXT_CHUNK = /[\s\S]{1,1500}(?:\n|$)|[\s\S]{1,1500}(?:\s|$)|[\s\S]{1,1500}
 
 type RowContent =
   | { kind: 'summary'; report: RunwayReport; isSuperseded: boolean; showsAerodrome: boolean }
-  | { kind: 'runway'; report: RunwayReport; runway: RunwayReadout }
+  | { kind: 'runway'; report: RunwayReport; runway: RunwayReadout; showsAerodrome: boolean }
   | { kind: 'remarks'; title: string; remarks: Remark[] }
   | { kind: 'text'; title: string; text: string };
 
@@ -32,6 +32,7 @@ function createRemarkRows({ remarks, runways }: RunwayReport): RowContent[] {
 
 export function createReportRows({ reports, otherText }: DecodeResult): ReportRow[] {
   const supersededReports = findSupersededReports(reports);
+  const showsAerodrome = reports.length > 1;
   const rows: ReportRow[] = [];
 
   function addRows(contents: RowContent[], aerodrome: string | null): void {
@@ -45,9 +46,14 @@ export function createReportRows({ reports, otherText }: DecodeResult): ReportRo
           kind: 'summary',
           report,
           isSuperseded: supersededReports.has(report),
-          showsAerodrome: reports.length > 1,
+          showsAerodrome,
         },
-        ...describeRunways(report).map((runway): RowContent => ({ kind: 'runway', report, runway })),
+        ...describeRunways(report).map((runway): RowContent => ({
+          kind: 'runway',
+          report,
+          runway,
+          showsAerodrome,
+        })),
         ...createRemarkRows(report),
         ...createTextRows('Original message', report.rawText),
       ],

@@ -1,7 +1,7 @@
 import { formatReportTime, parseFullTime } from '../reportTime';
 import type { FieldError, Remark } from '../runwayReportTypes';
 
-const CRFI_SENTENCE = /\bCRFI (\d\d[LCR]?(?:\/\d\d[LCR]?)?) ((?:(?!CRFI|RMK)[^.]|\.\d){0,60})\.?/g;
+const CRFI_SENTENCE = /\bCRFI (\d\d[LCRT]?(?:\/\d\d[LCRT]?)?) ((?:(?!CRFI|RMK)[^.]|\.\d){0,60})\.?/g;
 const VALUE = String.raw`(?:NR|0?\.\d\d)`;
 const READING = new RegExp(
   String.raw`^(?:([-+M]?) ?(\d{1,2})C )?(${VALUE}(?:/${VALUE}/${VALUE})?)(?: OBS AT (\d{10}))?$`,

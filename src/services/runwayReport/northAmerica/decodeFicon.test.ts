@@ -41,8 +41,8 @@ describe('a runway FICON', () => {
     );
 
     expect(runways[0].remarks.map(({ text }) => text)).toEqual([
-      'Plowed 100 ft wide',
-      '18 in berms',
+      'Ploughed 100 ft wide',
+      'Berms 18 in high',
       'Remaining width: 2 in dry snow',
       'Braking action good',
     ]);

@@ -13,12 +13,12 @@ const MAX_VALIDITY_HOURS = 24;
 
 const HEADER = new RegExp(String.raw`^(?:.*\bE\) ?)?(?:!\w+ (\d\d/\d+) )?(${LOCATION_PATTERN})?(.*)$`);
 const TREATMENT = String.raw`(?:PLOWED|SWEPT|SANDED|DEICED|\d{1,3} ?FT WID)\b`;
-const OTHER_CLAUSE = String.raw`(?:[\d/]{1,4} ?(?:IN|FT) (?:SNOWBANKS?|BERMS?|WINDROWS?|DRIFTS?|SN PILES?)|REMAINDER|BA)\b`;
+const OTHER_CLAUSE = String.raw`(?:(?:\d )?[\d/]{1,4} ?(?:IN|FT) (?:SNOWBANKS?|BERMS?|WINDROWS?|DRIFTS?|SN PILES?)|REMAINDER|BA)\b`;
 const CONDITION_END = new RegExp(String.raw` (?:${TREATMENT}|${OTHER_CLAUSE})|\.(?!\d)|$`);
-const CLAUSE_SEPARATOR = new RegExp(` (?=${OTHER_CLAUSE})`);
+const CLAUSE_START = new RegExp(` ${OTHER_CLAUSE}`, 'g');
 
 function decodeClauses(text: string): Remark[] {
-  return text.split(CLAUSE_SEPARATOR).flatMap(decodeRemarks);
+  return decodeRemarks(` ${text}`.replace(CLAUSE_START, '.$&'));
 }
 
 /** A report lapses after `MAX_VALIDITY_HOURS`, or at `statedEnd` if that is earlier. */

@@ -1,6 +1,5 @@
 import { HOUR_MS } from '../../clock/Clock';
-import { isValidDesignator } from '../designator';
-import { collectErrors } from '../fields';
+import { checkDesignator, collectErrors } from '../fields';
 import { joinLines } from '../normalizeText';
 import { ENVELOPE_PATTERN, parseNotamEnvelope } from '../notamEnvelope';
 import { decodeRemarks } from '../remarks/decodeRemarks';
@@ -11,8 +10,9 @@ import { extractCrfi } from './crfi';
 import { parseRunwayCondition } from './runwayCondition';
 
 export const RSC_LINE_PATTERN = String.raw`\bRSC\s(?=\d\d?[A-Z]?[\s/])`;
+/** Starts the section after the runway lines. A runway line, which ends with its validity, can name a CRFI too. */
 export const RSC_ADDITIONAL_INFORMATION =
-  /\bADDN\sNON-\s?GRF\/\s?TALPA\sINFO:?|\b(?=CRFI\s\d\d[LCR]?[\s/]|RMK:)/;
+  /\bADDN\sNON-\s?GRF\/\s?TALPA\sINFO:?|\b(?=CRFI\s\d\d[LCR]?[\s/]|RMK:)(?!(?:(?!RSC\s)[\s\S]){0,120}VALID\s\w{3}\s\d)/;
 
 const LOCATION = String.raw`\bC(?:[YZ][A-Z]{2}|[A-Z]{2}\d)\s`;
 const HEADER = new RegExp(`(?:${ENVELOPE_PATTERN})?(?:${LOCATION})?$`);
@@ -58,7 +58,7 @@ function decodeRunway(line: string, referenceTime: number): RscRunway {
     widthFeet: width ? Number(width) : null,
     remarks: decodeRemarks(sentences.replace(CLEARED_WIDTH, '').replace(VALIDITY, '')),
     errors: collectErrors(designator, {
-      runway: { rawText: designator, isValid: isValidDesignator(designator) },
+      runway: checkDesignator(designator),
       conditionCodes: codes,
       surface,
       validity: { rawText: /\bVALID [^.]*/.exec(sentences)?.[0] ?? '', isValid: validity.expiresAt !== null },

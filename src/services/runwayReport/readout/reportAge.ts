@@ -11,12 +11,10 @@ export function getFreshness({ observedAt, expiresAt }: Validity, nowMs: number)
   return observedAt !== null && observedAt > nowMs + CLOCK_TOLERANCE_MS ? 'future' : 'current';
 }
 
-/** Returns for example "34 min old" or "Expired · 9 h 5 min old". */
+/** Returns for example "34 min old". */
 export function formatReportAge(validity: Validity, nowMs: number): string {
-  const freshness = getFreshness(validity, nowMs);
-  if (freshness === 'future') return 'Ahead of device time';
-  const age = validity.observedAt === null ? 'Age unknown' : `${formatAge(nowMs - validity.observedAt)} old`;
-  return freshness === 'expired' ? `Expired · ${age}` : age;
+  if (getFreshness(validity, nowMs) === 'future') return 'Ahead of device time';
+  return validity.observedAt === null ? 'Age unknown' : `${formatAge(nowMs - validity.observedAt)} old`;
 }
 
 /** Returns those of `reports` that another one replaces or cancels. A SNOWTAM replaces all earlier ones. */

@@ -53,6 +53,7 @@ export const ABBREVIATIONS: Record<string, string> = {
   OBSC: 'obscured',
   OPS: 'operations',
   PCT: 'per cent',
+  PLOWED: 'ploughed',
   PRCT: 'per cent',
   PSN: 'position',
   RCL: 'runway centre line',

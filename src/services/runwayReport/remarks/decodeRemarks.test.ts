@@ -34,6 +34,12 @@ describe('decodeRemarks', () => {
   ])('splits %j into two remarks', (text) => {
     expect(decodeRemarks(text).map(({ rawText }) => rawText)).toEqual(['TWY A CLOSED', 'RWY 09 CLOSED']);
   });
+
+  it('merges the same grading of all three thirds', () => {
+    const text = ['FIRST', 'SECOND', 'THIRD'].map((part) => `RWY 09 ${part} PART RWYCC UPGRADED`).join(' / ');
+
+    expect(decodeRemarks(text)).toMatchObject([{ kind: 'upgraded', text: 'Runway 09: all codes upgraded' }]);
+  });
 });
 
 describe('attachNotices', () => {

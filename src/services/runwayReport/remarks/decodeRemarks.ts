@@ -32,6 +32,9 @@ const EMPTY_REMARK = /\bRWY \d\d[LCR]? ?\/ ?\/(?= ?(?:RWY|\.|$))/g;
 /** The last word of a fixed phrase, directly followed by the subject of the next remark. */
 const MISSING_FULL_STOP =
   /\b(CLOSED|CLSD|POOR|TREATED|GRADED|IN USE|FM CL|REDUCED TO \d{3,4}) (?=(?:RWY \S+|TWYS? \S+|ALL \S+|APRON \S+) [A-Z])/g;
+/** The same grading stated once per third. */
+const REPEATED_GRADING =
+  /(RWY \w{2,3}) FIRST PART (RWYCC (?:UP|DOWN)GRADED) \/ \1 SECOND PART \2 \/ \1 THIRD PART \2/g;
 const SENTENCE_SEPARATOR = /\.(?!\d)| \/ |\b(?:REMARKS?|RMK) ?[/:]/;
 
 function decodeSentence(rawText: string): Remark {
@@ -45,7 +48,9 @@ function decodeSentence(rawText: string): Remark {
 /** Splits `text` into sentences and converts each to plain English. No sentence is dropped. */
 export function decodeRemarks(text: string): Remark[] {
   return ` ${joinLines(text)} `
+    .replace(/\bRWY(?=\d)/g, 'RWY ')
     .replace(EMPTY_REMARK, '')
+    .replace(REPEATED_GRADING, '$1 ALL SECS $2')
     .replace(MISSING_FULL_STOP, '$1. ')
     .split(SENTENCE_SEPARATOR)
     .map((sentence) => sentence.trim())

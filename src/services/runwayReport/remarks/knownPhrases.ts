@@ -51,6 +51,11 @@ const REWRITES: Rewrite[] = [
     /^(RWY \S+)(?: (FIRST|SECOND|THIRD) PART)?(?: RWYCC)? (?=(?:UP|DOWN)GRADED)/,
     (_, runway, part) => `${runway}${part ? ` ${THIRD_NAMES[part]} third` : ''}: code `,
   ],
+  [/^(RWY \S+) ALL SECS RWYCC /, (_, runway) => `${runway}: all codes `],
+  [
+    /^(\d{1,3} ?(?:IN|FT)) (SNOWBANKS|BERMS|WINDROWS|DRIFTS|SN PILES)$/,
+    (_, height, subject) => `${subject} ${height} high`,
+  ],
   [/\bNR\/NR\/NR\b/, () => 'NR'],
   [/^(?:TWY|TAXIWAY)S? TWY .*/, (taxiways) => taxiways.replace(/([ /])TWY /g, '$1')],
   [/^CRFI (?=\d\d)/, () => 'CRFI for RWY '],

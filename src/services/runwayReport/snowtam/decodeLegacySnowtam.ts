@@ -1,5 +1,4 @@
-import { isValidDesignator } from '../designator';
-import { collectErrors, parseReportedNumber, parseTriple, THIRD_INDEXES } from '../fields';
+import { checkDesignator, collectErrors, parseReportedNumber, parseTriple, THIRD_INDEXES } from '../fields';
 import { joinLines } from '../normalizeText';
 import { decodeRemarks } from '../remarks/decodeRemarks';
 import { attachNotices } from '../remarks/runwayNotices';
@@ -70,7 +69,7 @@ function decodeRunway({ timeText, designator, items }: RunwayItems, referenceTim
       .map(({ letter, text }) => describeLegacyItem(letter, text, referenceTime)),
     errors: collectErrors(designator, {
       B: { rawText: timeText, isValid: observedAt !== null },
-      C: { rawText: designator, isValid: isValidDesignator(designator) },
+      C: checkDesignator(designator),
       F: deposits,
       G: depths,
       H: friction,

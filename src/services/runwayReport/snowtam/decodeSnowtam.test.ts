@@ -84,6 +84,10 @@ describe('a well-formed SNOWTAM', () => {
     expect(observedAt).toBe(Date.parse('2025-01-09T04:55Z'));
   });
 
+  it.each(['ENGM', 'TAXI WITH CARE'])('stays one report with %j between its runway lines', (text) => {
+    expect(decode(`(SNOWTAM 0149 ENGM ${RUNWAY_LINE}\n${text}\n${RUNWAY_LINE})`).runways).toHaveLength(2);
+  });
+
   it('marks a correction', () => {
     expect(decode(`COR\nENGM\n${RUNWAY_LINE}`).status).toBe('correction');
   });
@@ -126,6 +130,9 @@ describe('the end of item G', () => {
     ['WET\nICE PATCHES ON TWY A', 'WET', 'ICE PATCHES ON TWY A'],
     ['WET\nSNOW BANKS ON TWY A', 'WET', 'SNOW BANKS ON TWY A'],
     ['WET\nICE\nTWY A POOR', 'WET ICE', 'TWY A POOR'],
+    ['WET 40/42/45 SKH', 'WET', '40/42/45 SKH'],
+    ['WET S) 40', 'WET', '40'],
+    ['WET\n\nSNOW ON SHOULDERS', 'WET', 'SNOW ON SHOULDERS'],
     ['WET TAXI WITH CAUTION', 'WET', 'TAXI WITH CAUTION'],
     ['WET 50 PCT OF APRON ICY', 'WET', '50 PCT OF APRON ICY'],
   ])('splits %j into surface and remark', (text, surface, remark) => {

@@ -7,14 +7,16 @@ import { parseRunwayLine, RUNWAY_LINE_PATTERN } from './runwayLine';
 import { parseSnowtamHeader } from './snowtamHeader';
 
 const RUNWAY_LINE_START = new RegExp(RUNWAY_LINE_PATTERN, 'g');
+const LAST_WORD = /\s[A-Z]{4}\s$/;
 
 /** Decodes a SNOWTAM in the Global Reporting Format. */
 export function decodeSnowtam({ header, body, rawText }: Message, now: number): SnowtamReport {
   const { referenceTime, errors, ...identity } = parseSnowtamHeader(header, now);
   const lineStarts = [...new Set([0, ...Array.from(body.matchAll(RUNWAY_LINE_START), ({ index }) => index)])];
-  const lines = lineStarts.map((start, index) =>
-    parseRunwayLine(body.slice(start, lineStarts[index + 1]), referenceTime),
-  );
+  const lines = lineStarts
+    .map((start, index) => body.slice(start, lineStarts[index + 1]))
+    .map((line) => line.replace(LAST_WORD, (word) => (word.trim() === identity.aerodrome ? '' : word))) // Item A may repeat.
+    .map((line) => parseRunwayLine(line, referenceTime));
   const runways = lines.map(({ runway }) => runway);
   const remarks = lines.flatMap(({ remarkText }) => decodeRemarks(remarkText));
   // Text between runway lines that is not a sentence may be the malformed item A of another aerodrome.

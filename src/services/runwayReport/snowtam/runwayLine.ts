@@ -1,5 +1,4 @@
-import { isValidDesignator } from '../designator';
-import { collectErrors, parseReportedNumber, THIRD_INDEXES } from '../fields';
+import { checkDesignator, collectErrors, parseReportedNumber, THIRD_INDEXES } from '../fields';
 import { createValidity, parseYearlessTime } from '../reportTime';
 import type { SnowtamRunway } from '../runwayReportTypes';
 import { parseNumericItems } from './numericItems';
@@ -14,16 +13,18 @@ const DESIGNATOR_PREFIX = String.raw`(?:C\)\s?)?(?:RWY\s?)?`;
 /** Items B and C of a runway line. The alternatives let any one of items B, C and D be malformed. */
 export const RUNWAY_LINE_PATTERN = [
   String.raw`\bB\)\s?\S{1,12}\sC\)\s?(?:RWY\s?)?\d\d[LCR]?\b`,
-  String.raw`\b(?:B\)\s?)?\d{8}\s${DESIGNATOR_PREFIX}\d\d[LCR]?(?=(?:\s[^\s/]{1,12}){1,5}/)`,
+  String.raw`\b(?:B\)\s?)?\d{8}\s(?:C\)\s?)?\d\d[LCR]?(?=(?:\s[^\s/]{1,12}){1,5}/)`,
   String.raw`\b(?:B\)\s?)?(?:\d{8}(?:\s${DESIGNATOR_PREFIX}(?!RWYCC)\S{1,7})?|(?:\d\w{4,11}\s)?${DESIGNATOR_PREFIX}\d\d[LCR]?)` +
     String.raw`(?=\s${ITEM_LETTER}?\d/\d/\d\s(?:(?:E\)\s?)?\d{2,3}|${ITEM_LETTER}{0,3}${SURFACE_PATTERN})/)`,
 ].join('|');
 
-const ITEM_LETTERS = /(^|[\s.])(?:[B-T]\)\s?)+/g;
+const ITEM_LETTERS = /(^|\s)(?:[B-H]\)\s?)+/g;
+const REMARK_ITEM_LETTER = /[\s.][I-T]\)/g;
 const ITEMS_B_AND_C = /^(?:(\w{5,12})\s)?(?:RWY\s?)?(?:(?!\d\/\d\/)(\S+)\s?)?/;
 /** A token without a word, or any token in front of a numeric triple. */
 const NUMERIC_TOKEN =
   /^(?:(?![^\s\d]*[A-Z]{3})[^\s.]\S*|\S*\/(?:\d|NIL)\S*|\S+(?=\s(?:NR|\d+)\/(?:NR|\d+)\/))(?:\s|$)/;
+const SURFACE_WORD = /DRY|WET|ICE|SLUSH|FROST/;
 
 /** Reads the tokens of items D to F, which end where the words of item G begin. */
 function readNumericTokens(text: string): { tokens: string[]; remainingText: string } {
@@ -33,7 +34,7 @@ function readNumericTokens(text: string): { tokens: string[]; remainingText: str
     const token = NUMERIC_TOKEN.exec(remainingText)?.[0];
     const isUnreportedItemG =
       tokens.length >= 3 && /^NR\/NR\/NR\b(?!\s(?:NR\/|[A-Z\s]{3,40}\/[A-Z\s]{2,40}\/))/.test(remainingText);
-    if (token === undefined || isUnreportedItemG) break;
+    if (token === undefined || SURFACE_WORD.test(token) || isUnreportedItemG) break;
     tokens.push(token.trim());
     remainingText = remainingText.slice(token.length);
   }
@@ -43,13 +44,16 @@ function readNumericTokens(text: string): { tokens: string[]; remainingText: str
 /** Reads item H. A number that opens a remark, as in `50 PCT OF TWY A ICY`, is not a width. */
 function readWidth(text: string, isItemGValid: boolean): { widthText: string | null; remarkText: string } {
   const [match, separator, widthText] = /^(\s?)(NR\b|\d[^\s.]{0,11}(?:\sM\b)?)/.exec(text) ?? [];
-  if (match === undefined || widthText === undefined) return { widthText: null, remarkText: text };
+  if (match === undefined || widthText === undefined || widthText.includes('/'))
+    return { widthText: null, remarkText: text };
 
   const remarkText = text.slice(match.length);
-  const hasUnit = /^\s(?:PCT|PERCENT|PER|CM|MM|FT|METERS|METRES|MIN)\b|^\.\d/.test(remarkText);
+  const opensRemark = /^\s(?:PCT|PERCENT|PER|CM|MM|FT|METERS|METRES|MIN|CLOSED|CLSD)\b|^\.\d/.test(
+    remarkText,
+  );
   const isInSentence = !REMARK_START.test(remarkText) && !remarkText.startsWith('\n');
   const followsItemG = isItemGValid && separator !== '\n';
-  return hasUnit || (isInSentence && !followsItemG)
+  return opensRemark || (isInSentence && !followsItemG)
     ? { widthText: null, remarkText: text }
     : { widthText, remarkText };
 }
@@ -60,7 +64,7 @@ export function parseRunwayLine(
   referenceTime: number,
 ): { runway: SnowtamRunway; remarkText: string } {
   const itemLetters = line.match(/\b[EF](?=\)\s?(?:\d|NR))/g) ?? [];
-  const text = line.replace(ITEM_LETTERS, '$1').trim();
+  const text = line.replace(REMARK_ITEM_LETTER, '. ').replace(ITEM_LETTERS, '$1').trim();
   const [itemsBAndC = '', timeText = '', designator = ''] = ITEMS_B_AND_C.exec(text) ?? [];
   const numeric = readNumericTokens(text.slice(itemsBAndC.length));
   const { surfaces, remainingText } = readSurfaceConditions(numeric.remainingText);
@@ -88,7 +92,7 @@ export function parseRunwayLine(
     remarks: [],
     errors: collectErrors(designator, {
       B: { rawText: timeText, isValid: observedAt !== null },
-      C: { rawText: designator, isValid: isValidDesignator(designator) },
+      C: checkDesignator(designator),
       D: codes,
       E: coverages,
       F: depths,

@@ -24,16 +24,18 @@ const BEFORE_ITEM_A = new RegExp(
   String.raw`^[\s\S]*(?:SNOWTAM(?:\s?(?:NR\s)?\d{1,4}\b)?|${HEADING_PATTERN}|\bE\)|${TRANSPORT_PATTERN})`,
 );
 const INCOMPLETE_SURFACE = /(?:[/-]|\b(?:OF|COMPACTED|STANDING|SLIPPERY))\s?$/;
+const UNFINISHED_REMARK = /^\s\d\/\d\/\d\s[\s\S]*\s(?!(?:SNOW|ICE|WET|WATER|RUNWAY) )[A-Z]+ $/;
 
 /** Returns the suffix of `precedingText` that introduces a SNOWTAM; empty if there is none. */
 export function findSnowtamHeader(precedingText: string): string {
   const header = HEADER.exec(precedingText)?.[0] ?? '';
   if (!/^[A-Z]{4}\s$/.test(header)) return header;
 
-  // A lone word may instead be the misspelt end of the previous runway line, as in `DRY SONW`.
+  // A lone word may instead be the end of the previous runway line (`DRY SONW`) or of its remark.
   const textBeforeWord = precedingText.slice(0, -header.length);
   const isContaminant = /\b(?:DRY|WET)\s$/.test(textBeforeWord) && resemblesContaminant(header.trim());
-  return isContaminant || INCOMPLETE_SURFACE.test(textBeforeWord) ? '' : header;
+  const endsRemark = header.endsWith('\n') && UNFINISHED_REMARK.test(textBeforeWord);
+  return isContaminant || endsRemark || INCOMPLETE_SURFACE.test(textBeforeWord) ? '' : header;
 }
 
 interface SnowtamHeader extends Pick<
