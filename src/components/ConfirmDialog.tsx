@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { RADIUS, SPACING } from './theme/tokens';
 import { createStylesHook } from './theme/useTheme';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 interface ConfirmDialogProps {
   title: string;
@@ -27,6 +28,7 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps): ReactElement {
   const styles = useStyles();
+  const guardStyle = useDoubleTapGuard();
   return (
     <Modal
       transparent
@@ -36,7 +38,12 @@ export function ConfirmDialog({
       onRequestClose={onCancel}
     >
       <View style={styles.backdrop}>
-        <View role="alertdialog" aria-label={title} onAccessibilityEscape={onCancel} style={styles.dialog}>
+        <View
+          role="alertdialog"
+          aria-label={title}
+          onAccessibilityEscape={onCancel}
+          style={[styles.dialog, guardStyle]}
+        >
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <AppText role="heading" variant="heading">
               {title}

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { SPACING } from '../../components/theme/tokens';
-import { useTheme } from '../../components/theme/useTheme';
 
 const STROKE_FRACTION = 0.052;
 
@@ -12,6 +11,8 @@ interface ProgressRingProps {
   /** The coloured part, from 0 to 1, clockwise from the top. */
   fraction: number;
   color: string;
+  /** The opacity of the rest of the ring. */
+  trackOpacity: number;
   accessibilityLabel: string;
   children: ReactNode;
 }
@@ -20,10 +21,10 @@ export function ProgressRing({
   diameter,
   fraction,
   color,
+  trackOpacity,
   accessibilityLabel,
   children,
 }: ProgressRingProps): ReactElement {
-  const { colors, isDark } = useTheme();
   const center = diameter / 2;
   const strokeWidth = diameter * STROKE_FRACTION;
   const circle = { cx: center, cy: center, r: center - strokeWidth / 2, strokeWidth, fill: 'none' };
@@ -37,7 +38,7 @@ export function ProgressRing({
       style={[styles.ring, { width: diameter, height: diameter }]}
     >
       <Svg width={diameter} height={diameter} style={styles.drawing}>
-        <Circle {...circle} stroke={isDark ? colors.surfaceVariant : colors.outline} />
+        <Circle {...circle} stroke={color} strokeOpacity={trackOpacity} />
         <Circle
           {...circle}
           stroke={color}

@@ -8,14 +8,9 @@ import { InlineNotice } from '../../components/InlineNotice';
 import { ListGroup } from '../../components/ListGroup';
 import { FLAP_LABELS } from '../../services/aircraft/aircraft';
 import { formatFluid } from '../../services/fluids/fluidSelection';
-import {
-  formatConditions,
-  formatTableSource,
-  formatTimeRange,
-  getMinuteRange,
-} from '../../services/holdover/formatHoldover';
+import { formatConditions, formatTableSource, formatTimeRange } from '../../services/holdover/formatHoldover';
 import { useAppSelector, useServices } from '../../services/store/hooks';
-import { getLatestLookup, listLookups, type Session, type SessionLookup } from '../../services/timer/session';
+import { getLatestLookup, type Session } from '../../services/timer/session';
 import {
   formatAntiIcingCode,
   listSessionCautions,
@@ -24,7 +19,7 @@ import {
 import { findEndingChange, getLimitingResult, getSessionRange } from '../../services/timer/sessionTimes';
 import { AlertSchedule } from './AlertSchedule';
 import { ReportDetailsRow } from './report/ReportDetailsRow';
-import { useClockReadings } from './useClockReadings';
+import { WeatherHistory } from './weatherChange/WeatherHistory';
 
 function SummaryCard({ session }: { session: Session }): ReactElement {
   const unit = useAppSelector((state) => state.settings.temperatureUnit);
@@ -58,17 +53,6 @@ function SummaryCard({ session }: { session: Session }): ReactElement {
   );
 }
 
-function WeatherRow({ lookup: { enteredAt, conditions, result } }: { lookup: SessionLookup }): ReactElement {
-  const unit = useAppSelector((state) => state.settings.temperatureUnit);
-  const [entered] = useClockReadings(enteredAt);
-  return (
-    <DetailRow
-      label={`${entered.text} · ${formatConditions(conditions, unit)}`}
-      value={result.kind === 'noHoldover' ? 'No HOT' : formatTimeRange(getMinuteRange(result))}
-    />
-  );
-}
-
 export function SessionDetails({ session }: { session: Session }): ReactElement {
   const { clock } = useServices();
   return (
@@ -79,13 +63,7 @@ export function SessionDetails({ session }: { session: Session }): ReactElement 
         <DetailRow label="Anti-icing code" value={formatAntiIcingCode(session, clock)} />
         <ReportDetailsRow session={session} />
       </ListGroup>
-      {session.weatherChanges.length > 0 && (
-        <ListGroup title="Weather so far">
-          {listLookups(session).map((lookup, index) => (
-            <WeatherRow key={index} lookup={lookup} />
-          ))}
-        </ListGroup>
-      )}
+      {session.weatherChanges.length > 0 && <WeatherHistory session={session} />}
     </>
   );
 }

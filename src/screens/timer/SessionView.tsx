@@ -3,11 +3,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Panes } from '../../components/Panes';
 import { ScrollContent } from '../../components/ScrollContent';
-import { CONTENT_STYLES } from '../../components/theme/contentStyles';
 import { SPACING } from '../../components/theme/tokens';
 import { useLayout } from '../../components/useLayout';
 import type { Session } from '../../services/timer/session';
+import { ActionDock } from './ActionDock';
 import { SessionDetails } from './SessionDetails';
+import { SessionGuidance } from './SessionGuidance';
 import { SessionNotices } from './SessionNotices';
 import { SessionTimesCard } from './SessionTimesCard';
 import { PrimaryTimerActions, SecondaryTimerActions } from './TimerActions';
@@ -24,7 +25,7 @@ function useRingDiameter(): number {
   if (hasTwoPanes) return Math.min(height * 0.58, width * 0.44, MAX_RING_DIAMETER);
   if (isTablet) return Math.min(height * 0.39, MAX_RING_DIAMETER);
   const minDiameter = hasLargeText ? BASE_RING_DIAMETER : MIN_RING_DIAMETER;
-  return Math.max(Math.min(height * 0.315, width * 0.8), minDiameter);
+  return Math.max(Math.min(height * 0.3, width * 0.8), minDiameter);
 }
 
 export function SessionView({ session }: { session: Session }): ReactElement {
@@ -38,10 +39,10 @@ export function SessionView({ session }: { session: Session }): ReactElement {
   const details = <SessionDetails session={session} />;
   const secondaryActions = <SecondaryTimerActions session={session} />;
   const footer = (
-    <View style={CONTENT_STYLES.footer}>
+    <ActionDock>
       <PrimaryTimerActions level={level} />
       {areAllActionsDocked && secondaryActions}
-    </View>
+    </ActionDock>
   );
 
   return (
@@ -67,6 +68,7 @@ export function SessionView({ session }: { session: Session }): ReactElement {
             <ScrollContent>
               {notices}
               {details}
+              <SessionGuidance session={session} />
             </ScrollContent>
             {footer}
           </>

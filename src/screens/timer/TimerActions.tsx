@@ -22,7 +22,7 @@ const QUESTIONS = {
   },
   reset: {
     title: 'Reset the timer?',
-    message: 'This ends the timer and its alerts, and clears the screen. The treatment stays in the log.',
+    message: 'This clears the timer and cancels any alerts. The treatment stays in the log.',
     confirmLabel: 'Reset timer',
   },
 };

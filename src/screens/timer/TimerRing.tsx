@@ -69,6 +69,8 @@ export function TimerRing({ session, level, diameter }: TimerRingProps): ReactEl
       diameter={diameter}
       fraction={hasEnded || level === 'stopped' ? 1 : Math.min(1, remainingMs / durationMs)}
       color={fill}
+      // In a warning little of the arc is left, so the track has to carry the colour.
+      trackOpacity={level === 'running' ? 0.16 : 0.34}
       accessibilityLabel={describeTimer(session, level, remainingMs)}
     >
       <View style={[styles.badge, { backgroundColor: fill }]}>

@@ -1,9 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { SPACING } from '../../components/theme/tokens';
 import { formatSeason } from '../../services/dataset/edition';
 import { useAppSelector, useServices } from '../../services/store/hooks';
 import { selectIsTimerRunning } from '../../services/timer/timerSelectors';
@@ -50,10 +52,20 @@ export function TimerTab(): ReactElement {
       title="Timer"
       subtitle={session ? `${session.authority} · ${formatSeason(session.edition.season)}` : undefined}
       actions={
-        <Button variant="text" icon="history" label="Log" onPress={() => navigation.navigate('TimerLog')} />
+        <Button
+          variant="text"
+          icon="history"
+          label="Log"
+          style={styles.logButton}
+          onPress={() => navigation.navigate('TimerLog')}
+        />
       }
     >
       {session ? <SessionView session={session} /> : <NoTimer />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  logButton: { paddingRight: SPACING.xs },
+});

@@ -103,6 +103,18 @@ describe('start', () => {
     expect(Object.keys(services.storage.textsByKey).filter((key) => key.startsWith('log/'))).toEqual([]);
   });
 
+  it('does not let a double tap answer the replace question', async () => {
+    await renderRunningTimer();
+    await pressControl('tab', 'HOT');
+    await pressControl('button', 'Start timer');
+
+    fireEvent.press(screen.getByRole('button', { name: /^Now/ }));
+    fireEvent.press(screen.getByRole('button', { name: 'Replace timer' }));
+    await flushTimers(600);
+
+    expect(screen.getByText('Replace the running timer?')).toBeOnTheScreen();
+  });
+
   it.each([
     ['Replace timer', ['initial 06:12', 'last 06:15', 'expiry 06:17']],
     ['Keep running timer', ['initial 06:02', 'last 06:05', 'expiry 06:07']],

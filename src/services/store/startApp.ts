@@ -1,5 +1,5 @@
-import { monitorEntitlement } from '../billing/monitorEntitlement';
 import { monitorAlerts } from '../alerts/monitorAlerts';
+import { monitorEntitlement } from '../billing/monitorEntitlement';
 import { monitorIdleConditions } from '../conditions/monitorIdleConditions';
 import { DATASET_UPDATE_RECORDS } from '../dataset/datasetUpdatesSlice';
 import { monitorDatasetUpdates } from '../dataset/monitorDatasetUpdates';

@@ -4,7 +4,12 @@ import { aircraftSchema } from '../aircraft/aircraft';
 import { conditionsInputSchema } from '../conditions/conditionsInput';
 import { AUTHORITIES, INTENSITIES, WEATHERS } from '../dataset/vocabulary';
 import { fluidSelectionSchema } from '../fluids/fluidSelection';
-import { CAUTIONS, NO_HOLDOVER_REASONS } from '../holdover/holdoverTypes';
+import {
+  CAUTIONS,
+  NO_HOLDOVER_REASONS,
+  type Conditions,
+  type HoldoverQuery,
+} from '../holdover/holdoverTypes';
 
 const minutesSchema = z.int().nonnegative();
 
@@ -90,4 +95,9 @@ export function listLookups(session: Session): SessionLookup[] {
 
 export function getLatestLookup(session: Session): SessionLookup {
   return session.weatherChanges.at(-1) ?? session.initialLookup;
+}
+
+export function getSessionQuery(session: Session, conditions: Conditions): HoldoverQuery {
+  const { aircraft, fluid, isDegreeSpecificAllowed } = session;
+  return { ...aircraft, ...fluid, ...conditions, isDegreeSpecificAllowed };
 }

@@ -12,7 +12,7 @@ import { listOutputs, listPendingAlerts } from '../../../test/serviceOutputs';
 import { MINUTE_MS, SECOND_MS } from '../clock/Clock';
 import { updateSettings } from '../settings/settingsSlice';
 import { getRemainingMs } from './formatCountdown';
-import { startTimer } from './timerThunks';
+import { confirmWeatherChange, startTimer } from './timerThunks';
 
 const MODERATE = { intensitySource: { kind: 'chosen', intensity: 'moderate' } } as const;
 
@@ -41,6 +41,15 @@ describe('session', () => {
     expect(store.getState().timer.session.weatherChanges).toMatchObject([
       { input: { authority: 'FAA' }, result: { minMinutes: 25, isDegreeSpecific: false } },
     ]);
+  });
+
+  it('records a weather change once when it is confirmed twice', async () => {
+    const { store } = await launchRunningStore();
+    changeSessionWeather(store, MODERATE);
+
+    store.dispatch(confirmWeatherChange());
+
+    expect(store.getState().timer.session.weatherChanges).toHaveLength(1);
   });
 
   it('passes a weather change on to the calculator', async () => {

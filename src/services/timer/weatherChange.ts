@@ -3,9 +3,9 @@ import { resolveConditions, type MissingCondition } from '../conditions/resolveC
 import type { Dataset } from '../dataset/createDataset';
 import { explainNoHoldover } from '../holdover/explainResult';
 import { getMinuteRange } from '../holdover/formatHoldover';
-import type { Conditions, HoldoverQuery } from '../holdover/holdoverTypes';
+import type { Conditions } from '../holdover/holdoverTypes';
 import { lookupHoldover } from '../holdover/lookupHoldover';
-import type { Session, SessionLookup } from './session';
+import { getSessionQuery, type Session, type SessionLookup } from './session';
 import { findEndingChange, getSessionRange } from './sessionTimes';
 
 export type WeatherChangeEffect = 'none' | 'shortens' | 'endsProtection';
@@ -27,8 +27,7 @@ function lookupForSession(
   session: Session,
   conditions: Conditions,
 ): SessionLookup['result'] {
-  const { aircraft, fluid, isDegreeSpecificAllowed } = session;
-  const query: HoldoverQuery = { ...aircraft, ...fluid, ...conditions, isDegreeSpecificAllowed };
+  const query = getSessionQuery(session, conditions);
   const result = lookupHoldover(dataset, query);
   if (result.kind !== 'noHoldover') return result;
 

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { DetailRow } from '../../../components/DetailRow';
 import { ListGroup } from '../../../components/ListGroup';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { CONTENT_STYLES } from '../../../components/theme/contentStyles';
 import { useToast } from '../../../components/ToastProvider';
 import { useAppDispatch, useServices } from '../../../services/store/hooks';
 import { deleteLogEntry } from '../../../services/timer/log/logThunks';
@@ -13,6 +11,7 @@ import { buildReport } from '../../../services/timer/report/buildReport';
 import type { Session } from '../../../services/timer/session';
 import { enqueueLogEntry } from '../../../services/timer/timerSlice';
 import { OutdatedSeasonBanner } from '../../shared/OutdatedSeasonBanner';
+import { ActionDock } from '../ActionDock';
 import { ButtonRow } from '../ButtonRow';
 import { ReportDetailsRow } from '../report/ReportDetailsRow';
 import { useReportActions } from '../report/useReportActions';
@@ -52,7 +51,7 @@ export function LogEntryDetail({ session, onDeleted }: LogEntryDetailProps): Rea
           </ListGroup>
         ))}
       </ScrollContent>
-      <View style={CONTENT_STYLES.footer}>
+      <ActionDock>
         <ButtonRow>
           <Button
             variant="secondary"
@@ -64,7 +63,7 @@ export function LogEntryDetail({ session, onDeleted }: LogEntryDetailProps): Rea
           <Button variant="secondary" icon="share-variant-outline" label="Share" onPress={shareReport} />
           <Button variant="destructive" icon="trash-can-outline" label="Delete" onPress={deleteEntry} />
         </ButtonRow>
-      </View>
+      </ActionDock>
     </>
   );
 }

@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { RADIUS, SPACING } from '../../../components/theme/tokens';
 import { createStylesHook } from '../../../components/theme/useTheme';
 import { Touchable } from '../../../components/Touchable';
+import { useDoubleTapGuard } from '../../../components/useDoubleTapGuard';
 import { useLayout } from '../../../components/useLayout';
 import { MINUTE_MS } from '../../../services/clock/Clock';
 import { useServices } from '../../../services/store/hooks';
@@ -49,8 +50,9 @@ function QuickStartTile({
 
 export function QuickStartGrid({ onSelect }: QuickStartGridProps): ReactElement {
   const styles = useStyles();
+  const guardStyle = useDoubleTapGuard();
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, guardStyle]}>
       {MINUTES_AGO_OPTIONS.map((minutesAgo) => (
         <QuickStartTile key={minutesAgo} minutesAgo={minutesAgo} onSelect={onSelect} />
       ))}

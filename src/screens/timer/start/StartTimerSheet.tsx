@@ -67,9 +67,7 @@ export function StartTimerSheet({ navigation }: RootScreenProps<'StartTimerSheet
       }
     >
       <ScrollContent>
-        <AppText color="textSecondary">
-          The time runs from the beginning of the final anti-icing step, not from its end.
-        </AppText>
+        <AppText color="textSecondary">The time counts from the start of the final anti-icing step.</AppText>
         {pickerZone === null && <QuickStartGrid onSelect={requestStart} />}
         <ClockTimeEntry
           title="Clock time"

@@ -61,7 +61,9 @@ export function WeatherChangeOutcome({
   }
   const { result } = preview.lookup;
   if (result.kind === 'noHoldover') {
-    return <Banner tone="error" title="This ends the protection for good" message={result.explanation} />;
+    return (
+      <Banner tone="error" title="This ends the protection, with no undo" message={result.explanation} />
+    );
   }
   return <NewEndTimes session={session} change={preview} />;
 }

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Panes } from '../../../components/Panes';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { CONTENT_STYLES } from '../../../components/theme/contentStyles';
 import { useLayout } from '../../../components/useLayout';
 import { formatFluid } from '../../../services/fluids/fluidSelection';
 import { useAppDispatch, useAppSelector } from '../../../services/store/hooks';
@@ -16,7 +14,9 @@ import { ConditionsShortcuts } from '../../conditions/ConditionsShortcuts';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { OutdatedSeasonBanner } from '../../shared/OutdatedSeasonBanner';
+import { ActionDock } from '../ActionDock';
 import { WeatherChangeOutcome } from './WeatherChangeOutcome';
+import { WeatherHistory } from './WeatherHistory';
 
 function Confirmation(): ReactElement | null {
   const dispatch = useAppDispatch();
@@ -49,6 +49,7 @@ export function WeatherChangeScreen({ navigation }: RootScreenProps<'WeatherChan
   const session = useAppSelector(selectRunningSession);
   // With large text a docked confirmation would cover most of a phone, so it follows the form.
   const isConfirmationInline = !hasTwoPanes && (hasLargeText || isTablet);
+  const history = session && <WeatherHistory session={session} />;
 
   return (
     <Screen
@@ -65,20 +66,22 @@ export function WeatherChangeScreen({ navigation }: RootScreenProps<'WeatherChan
             <ConditionsForm target="weatherChange" />
             <ConditionsShortcuts target="weatherChange" />
             {isConfirmationInline && <Confirmation />}
+            {!hasTwoPanes && history}
           </ScrollContent>
         }
         secondary={
           hasTwoPanes && (
             <ScrollContent>
               <Confirmation />
+              {history}
             </ScrollContent>
           )
         }
       />
       {!hasTwoPanes && !isConfirmationInline && (
-        <View style={CONTENT_STYLES.footer}>
+        <ActionDock>
           <Confirmation />
-        </View>
+        </ActionDock>
       )}
     </Screen>
   );
