@@ -6,14 +6,12 @@ import { Icon } from '../../components/Icon';
 import { RADIUS, SPACING } from '../../components/theme/tokens';
 import { createStylesHook } from '../../components/theme/useTheme';
 import { Touchable } from '../../components/Touchable';
+import { useLayout } from '../../components/useLayout';
 import type { Session } from '../../services/timer/session';
 import { getEndTimes } from '../../services/timer/sessionTimes';
 import { hasProtectionEnded, type TimerLevel } from '../../services/timer/timerLevel';
 import { useRootNavigation } from '../navigation/routes';
 import { useClockReadings } from './useClockReadings';
-
-/** Three columns fit the narrowest phone up to this text size. */
-const MAX_FONT_SCALE = 1.35;
 
 interface TimeColumnProps {
   label: string;
@@ -23,32 +21,34 @@ interface TimeColumnProps {
   onEdit?: () => void;
 }
 
+/** With large text three columns do not fit a phone. */
+function useIsStacked(): boolean {
+  const { isTablet, hasLargeText } = useLayout();
+  return hasLargeText && !isTablet;
+}
+
 function TimeColumn({ label, timeMs, hasPassed, hasDivider, onEdit }: TimeColumnProps): ReactElement {
   const styles = useStyles();
   const [first, second] = useClockReadings(timeMs);
   const description = `${label}, ${first.text}, ${second.text}`;
-  const columnStyle = [styles.column, hasDivider && styles.divided];
+  const columnStyle = useIsStacked()
+    ? [styles.stackedCell, hasDivider && styles.topDivider]
+    : [styles.column, hasDivider && styles.leftDivider];
   const content = (
     <>
       <View style={styles.label}>
-        <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant="label" color="textSecondary">
           {label}
         </AppText>
         {onEdit && <Icon name="pencil" size={14} color="primary" />}
       </View>
-      <AppText
-        variant="title"
-        color={hasPassed ? 'statusExpired' : 'text'}
-        isNumeric
-        isCentered
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
+      <AppText variant="title" color={hasPassed ? 'statusExpired' : 'text'} isNumeric isCentered>
         {first.time}
-        <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant="small" color="textSecondary">
           {` ${first.zone}`}
         </AppText>
       </AppText>
-      <AppText variant="caption" color="textSecondary" isNumeric maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText variant="caption" color="textSecondary" isNumeric>
         {second.text}
       </AppText>
     </>
@@ -74,9 +74,10 @@ export function SessionTimesCard({ session, level }: { session: Session; level: 
   const styles = useStyles();
   const navigation = useRootNavigation();
   const { minEndAt, maxEndAt } = getEndTimes(session);
+  const isStacked = useIsStacked();
   const hasRange = maxEndAt > minEndAt;
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, !isStacked && styles.columns]}>
       <TimeColumn
         label="Start"
         timeMs={session.startAt}
@@ -102,12 +103,13 @@ export function SessionTimesCard({ session, level }: { session: Session; level: 
 
 const useStyles = createStylesHook((colors) => ({
   card: {
-    flexDirection: 'row',
-    paddingVertical: SPACING.md,
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
+  columns: { flexDirection: 'row', paddingVertical: SPACING.md },
   column: { flex: 1, alignItems: 'center' },
-  divided: { borderLeftWidth: StyleSheet.hairlineWidth, borderLeftColor: colors.outline },
+  stackedCell: { alignItems: 'center', paddingVertical: SPACING.sm },
+  topDivider: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.outline },
+  leftDivider: { borderLeftWidth: StyleSheet.hairlineWidth, borderLeftColor: colors.outline },
   label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 }));

@@ -12,10 +12,11 @@ import { SessionGuidance } from './SessionGuidance';
 import { SessionNotices } from './SessionNotices';
 import { SessionTimesCard } from './SessionTimesCard';
 import { PrimaryTimerActions, SecondaryTimerActions } from './TimerActions';
-import { BASE_RING_DIAMETER, TimerRing } from './TimerRing';
+import { TimerRing } from './TimerRing';
 import { useTimerLevel } from './useTimerLevel';
 
 const MIN_RING_DIAMETER = 232;
+const LARGE_TEXT_RING_DIAMETER = 280;
 const MAX_RING_DIAMETER = 480;
 
 /** The ring takes the share of the window's height that leaves the times visible beneath it. */
@@ -24,7 +25,7 @@ function useRingDiameter(): number {
   const { isTablet, hasTwoPanes, hasLargeText } = useLayout();
   if (hasTwoPanes) return Math.min(height * 0.58, width * 0.44, MAX_RING_DIAMETER);
   if (isTablet) return Math.min(height * 0.39, MAX_RING_DIAMETER);
-  const minDiameter = hasLargeText ? BASE_RING_DIAMETER : MIN_RING_DIAMETER;
+  const minDiameter = hasLargeText ? LARGE_TEXT_RING_DIAMETER : MIN_RING_DIAMETER;
   return Math.max(Math.min(height * 0.3, width * 0.8), minDiameter);
 }
 
@@ -32,17 +33,16 @@ export function SessionView({ session }: { session: Session }): ReactElement {
   const { isTablet, hasTwoPanes, hasLargeText } = useLayout();
   const level = useTimerLevel(session);
   const diameter = useRingDiameter();
-  // With large text the wrapped buttons would cover most of a phone, so the secondary ones scroll.
-  const areAllActionsDocked = isTablet || !hasLargeText;
+  // With large text the wrapped buttons would cover most of a phone, so they scroll with the content.
+  const areActionsDocked = isTablet || !hasLargeText;
 
   const notices = <SessionNotices session={session} level={level} />;
   const details = <SessionDetails session={session} />;
-  const secondaryActions = <SecondaryTimerActions session={session} />;
-  const footer = (
-    <ActionDock>
+  const actions = (
+    <>
       <PrimaryTimerActions level={level} />
-      {areAllActionsDocked && secondaryActions}
-    </ActionDock>
+      <SecondaryTimerActions session={session} />
+    </>
   );
 
   return (
@@ -55,11 +55,11 @@ export function SessionView({ session }: { session: Session }): ReactElement {
               <TimerRing session={session} level={level} diameter={diameter} />
             </View>
             {!hasTwoPanes && notices}
+            {!areActionsDocked && actions}
             <SessionTimesCard session={session} level={level} />
             {!hasTwoPanes && details}
-            {!areAllActionsDocked && secondaryActions}
           </ScrollContent>
-          {!hasTwoPanes && footer}
+          {!hasTwoPanes && areActionsDocked && <ActionDock>{actions}</ActionDock>}
         </>
       }
       secondary={
@@ -70,7 +70,7 @@ export function SessionView({ session }: { session: Session }): ReactElement {
               {details}
               <SessionGuidance session={session} />
             </ScrollContent>
-            {footer}
+            <ActionDock>{actions}</ActionDock>
           </>
         )
       }

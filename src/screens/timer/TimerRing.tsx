@@ -22,7 +22,7 @@ import { ProgressRing } from './ProgressRing';
 import { useClockReadings } from './useClockReadings';
 
 /** The ring in which a figure of up to `BASE_FIGURE_LENGTH` characters has the size of the display variant. */
-export const BASE_RING_DIAMETER = 264;
+const BASE_RING_DIAMETER = 264;
 const BASE_FIGURE_LENGTH = 5.8;
 const LARGE_RING_DIAMETER = 360;
 

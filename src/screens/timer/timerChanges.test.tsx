@@ -186,6 +186,16 @@ describe('weather change', () => {
     expect(listPendingAlerts(services)).toEqual(['initial 05:32', 'last 05:35', 'expiry 05:37']);
   });
 
+  it('asks before worse weather is left unconfirmed', async () => {
+    await renderRunningTimer();
+    await pressControl('button', 'Weather changed');
+    await pressControl('radio', /^Moderate/);
+
+    await pressControl('button', /^Open timer/);
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   it('adds no time for better weather', async () => {
     await renderRunningTimer();
 

@@ -1,11 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import type { ConditionsTarget } from '../conditions/conditionsInput';
 import { selectConditionsInput } from '../conditions/conditionsSelectors';
 import type { Dataset } from '../dataset/createDataset';
 import { selectDataset } from '../dataset/datasetSelectors';
 import type { RootState } from '../store/createAppStore';
 import type { Session } from './session';
-import { previewWeatherChange } from './weatherChange';
+import { previewWeatherChange, type WeatherChangeEffect } from './weatherChange';
 
 /** Returns the session unless it is stopped. An expired session still runs. */
 export function selectRunningSession({ timer: { session } }: RootState): Session | null {
@@ -26,3 +27,8 @@ export const selectWeatherChangePreview = createSelector(
   [selectSessionDataset, selectRunningSession, selectConditionsInput],
   (dataset, session, input) => dataset && session && previewWeatherChange(dataset, session, input),
 );
+
+export function selectWeatherChangeEffect(state: RootState, target: ConditionsTarget): WeatherChangeEffect {
+  const preview = selectWeatherChangePreview(state, target);
+  return preview?.kind === 'complete' ? preview.effect : 'none';
+}

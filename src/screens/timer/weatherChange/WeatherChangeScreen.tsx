@@ -7,28 +7,26 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { useLayout } from '../../../components/useLayout';
 import { formatFluid } from '../../../services/fluids/fluidSelection';
 import { useAppDispatch, useAppSelector } from '../../../services/store/hooks';
-import { selectRunningSession, selectWeatherChangePreview } from '../../../services/timer/timerSelectors';
+import {
+  selectRunningSession,
+  selectWeatherChangeEffect,
+  selectWeatherChangePreview,
+} from '../../../services/timer/timerSelectors';
 import { confirmWeatherChange } from '../../../services/timer/timerThunks';
 import { ConditionsForm } from '../../conditions/ConditionsForm';
 import { ConditionsShortcuts } from '../../conditions/ConditionsShortcuts';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { OutdatedSeasonBanner } from '../../shared/OutdatedSeasonBanner';
+import { useDiscardGuard } from '../../shared/useDiscardGuard';
 import { ActionDock } from '../ActionDock';
 import { WeatherChangeOutcome } from './WeatherChangeOutcome';
 import { WeatherHistory } from './WeatherHistory';
 
-function Confirmation(): ReactElement | null {
-  const dispatch = useAppDispatch();
-  const openTab = useOpenTab();
+function Confirmation({ onConfirm }: { onConfirm: () => void }): ReactElement | null {
   const session = useAppSelector(selectRunningSession);
   const preview = useAppSelector((state) => selectWeatherChangePreview(state, 'weatherChange'));
   if (!session || !preview) return null;
-
-  function confirmChange(): void {
-    dispatch(confirmWeatherChange());
-    openTab('TimerTab');
-  }
 
   return (
     <>
@@ -38,18 +36,31 @@ function Confirmation(): ReactElement | null {
         label="Confirm weather"
         icon="check"
         isDisabled={preview.kind === 'incomplete'}
-        onPress={confirmChange}
+        onPress={onConfirm}
       />
     </>
   );
 }
 
 export function WeatherChangeScreen({ navigation }: RootScreenProps<'WeatherChange'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const openTab = useOpenTab();
   const { isTablet, hasTwoPanes, hasLargeText } = useLayout();
   const session = useAppSelector(selectRunningSession);
+  // Leaving worse weather unconfirmed would keep a time that is too long.
+  const hasWorseWeather = useAppSelector(
+    (state) => selectWeatherChangeEffect(state, 'weatherChange') !== 'none',
+  );
+  const { discardDialog, closeForm } = useDiscardGuard(hasWorseWeather);
   // With large text a docked confirmation would cover most of a phone, so it follows the form.
   const isConfirmationInline = !hasTwoPanes && (hasLargeText || isTablet);
   const history = session && <WeatherHistory session={session} />;
+
+  function confirmChange(): void {
+    dispatch(confirmWeatherChange());
+    closeForm();
+    openTab('TimerTab');
+  }
 
   return (
     <Screen
@@ -65,14 +76,14 @@ export function WeatherChangeScreen({ navigation }: RootScreenProps<'WeatherChan
           <ScrollContent>
             <ConditionsForm target="weatherChange" />
             <ConditionsShortcuts target="weatherChange" />
-            {isConfirmationInline && <Confirmation />}
+            {isConfirmationInline && <Confirmation onConfirm={confirmChange} />}
             {!hasTwoPanes && history}
           </ScrollContent>
         }
         secondary={
           hasTwoPanes && (
             <ScrollContent>
-              <Confirmation />
+              <Confirmation onConfirm={confirmChange} />
               {history}
             </ScrollContent>
           )
@@ -80,9 +91,10 @@ export function WeatherChangeScreen({ navigation }: RootScreenProps<'WeatherChan
       />
       {!hasTwoPanes && !isConfirmationInline && (
         <ActionDock>
-          <Confirmation />
+          <Confirmation onConfirm={confirmChange} />
         </ActionDock>
       )}
+      {discardDialog}
     </Screen>
   );
 }
