@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { LIGHT_SNOW } from '../../../dev/fakes/sampleRecords';
+import { SAMPLE_REPORTS } from '../../../dev/fakes/sampleRunwayReports';
 import { pressControl } from '../../preview/previewPage';
 import type { Scenario } from '../Scenario';
 
@@ -55,6 +56,15 @@ export const REFERENCE_SCENARIOS: Scenario[] = [
     runSteps: (page) => openEntry(page, 'Two-step, below −3', 'two-step 64 3'),
   },
   { name: 'reference-runway-matrix', runSteps: (page) => openEntry(page, 'Runway condition codes') },
+  {
+    name: 'reference-runway-matrix-reported',
+    runSteps: async (page) => {
+      await pressControl(page, 'tab', 'SNOWTAM');
+      await page.getByLabel('Report text').fill(SAMPLE_REPORTS.oneRunway);
+      await pressControl(page, 'button', 'Decode');
+      await pressControl(page, 'button', /code 2,/);
+    },
+  },
   { name: 'reference-table-list', runSteps: (page) => openEntry(page, 'Tables') },
   { name: 'reference-table-list-no-match', runSteps: (page) => searchList(page, 'Tables', 'polar plus') },
   { name: 'reference-table', runSteps: (page) => openEntry(page, 'Type IV generic') },

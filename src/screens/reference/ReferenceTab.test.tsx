@@ -1,8 +1,11 @@
-import { screen, within } from '@testing-library/react-native';
+import { render, screen, within } from '@testing-library/react-native';
+import { Profiler } from 'react';
 
 import { LIGHT_SNOW } from '../../../dev/fakes/sampleRecords';
-import { flushTimers, renderApp, restartApp, setDevice } from '../../../test/renderApp';
+import { SAMPLE_REPORTS } from '../../../dev/fakes/sampleRunwayReports';
+import { createTestServices, flushTimers, renderApp, restartApp, setDevice } from '../../../test/renderApp';
 import { enterText, pressControl } from '../../../test/userActions';
+import { App } from '../../App';
 
 async function openReference(options = {}) {
   const services = await renderApp(options);
@@ -42,6 +45,23 @@ describe('search', () => {
     await pressControl('button', 'Back');
 
     expect(screen.getByLabelText('Search the reference')).toHaveDisplayValue('hoar');
+  });
+
+  it('renders a keystroke in one commit', async () => {
+    const onRender = jest.fn();
+    jest.useFakeTimers();
+    render(
+      <Profiler id="app" onRender={onRender}>
+        <App services={createTestServices()} />
+      </Profiler>,
+    );
+    await flushTimers();
+    await pressControl('tab', /^Reference/);
+    onRender.mockClear();
+
+    await enterText('Search the reference', 's');
+
+    expect(onRender).toHaveBeenCalledTimes(1);
   });
 
   it('mounts only the first rows of a long result list', async () => {
@@ -145,6 +165,16 @@ it('shows the seven runway condition codes', async () => {
   await openList(/^Runway condition codes/);
 
   expect(screen.getAllByLabelText(/^Code \d, braking/)).toHaveLength(7);
+});
+
+it('highlights a decoded runway condition code in the matrix', async () => {
+  await renderApp();
+  await pressControl('tab', 'SNOWTAM');
+  await enterText('Report text', SAMPLE_REPORTS.oneRunway);
+  await pressControl('button', 'Decode');
+  await pressControl('button', /code 2,/);
+
+  expect(screen.getByLabelText(/^Reported code/)).toHaveTextContent(/^2Medium to poor/);
 });
 
 describe('on a tablet', () => {

@@ -17,9 +17,9 @@ interface LoutTableProps {
 
 const TITLE = 'Lowest use temperature (LOUT)';
 const SPEED_CLASS_LABELS: Record<SpeedClass, string> = {
-  low: 'Low speed',
-  middle: 'Middle speed',
-  high: 'High speed',
+  low: 'Low\nspeed',
+  middle: 'Middle\nspeed',
+  high: 'High\nspeed',
 };
 
 function formatLout(loutC: number | null, unit: TemperatureUnit): string {

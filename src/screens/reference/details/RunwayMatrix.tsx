@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Screen } from '../../../components/Screen';
 import { SectionLabel } from '../../../components/SectionLabel';
-import { getStatusFill, SPACING, TOUCH_TARGET, type StatusColorName } from '../../../components/theme/tokens';
+import { getStatusFill, SPACING, TOUCH_TARGET } from '../../../components/theme/tokens';
 import { useTheme } from '../../../components/theme/useTheme';
 import { useSelectionStyle } from '../../../components/useSelectionStyle';
 import {
@@ -14,7 +14,8 @@ import {
   RUNWAY_MATRIX_SOURCE,
   type RunwayMatrixRow,
 } from '../../../services/reference/runwayMatrix';
-import { BRAKING_ACTION_LABELS, type ConditionCode } from '../../../services/runwayReport/brakingAction';
+import { BRAKING_ACTION_LABELS } from '../../../services/runwayReport/brakingAction';
+import { CONDITION_CODE_COLORS } from '../../snowtam/conditionCodeColors';
 import { AutoScrollContent } from '../AutoScrollContent';
 import { Footnote } from '../Footnote';
 import { BulletList } from './BulletList';
@@ -25,16 +26,6 @@ interface RunwayMatrixProps {
   onBack?: () => void;
 }
 
-const CODE_COLORS: Record<ConditionCode, StatusColorName> = {
-  6: 'statusNormal',
-  5: 'statusNormal',
-  4: 'statusInitialWarning',
-  3: 'statusInitialWarning',
-  2: 'statusLastWarning',
-  1: 'statusExpired',
-  0: 'statusExpired',
-};
-
 function MatrixRow({
   row: { conditionCode, surfaces },
   isReported,
@@ -43,7 +34,7 @@ function MatrixRow({
   isReported: boolean;
 }): ReactElement {
   const getSelectionStyle = useSelectionStyle();
-  const { fill, onFill } = getStatusFill(useTheme(), CODE_COLORS[conditionCode]);
+  const { fill, onFill } = getStatusFill(useTheme(), CONDITION_CODE_COLORS[conditionCode]);
   const brakingAction = BRAKING_ACTION_LABELS[conditionCode];
   return (
     <Card style={getSelectionStyle(isReported)}>

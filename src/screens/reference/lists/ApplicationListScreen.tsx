@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
 import { SegmentedControl, type Segment } from '../../../components/SegmentedControl';
-import { useLayout } from '../../../components/useLayout';
 import { formatTemperatureBand } from '../../../services/holdover/temperature';
 import {
   APPLICATION_FILTER_BANDS,
@@ -21,20 +20,22 @@ const METHOD_SEGMENTS: Segment<ApplicationMethod | null>[] = [
   ...APPLICATION_METHODS.map((value) => ({ value, label: APPLICATION_METHOD_LABELS[value] })),
 ];
 
+/** Puts the band on two lines, such as "below −3" and "to −10 °C". */
+function createBandSegment(band: string): Segment<string> {
+  const bandText = formatTemperatureBand(band);
+  const [label = bandText, detail] = bandText.split(/ (?=to |and )/);
+  return { value: band, label, detail, accessibilityLabel: bandText };
+}
+
 const BAND_SEGMENTS: Segment<string | null>[] = [
-  { value: null, label: 'All temperatures' },
-  ...APPLICATION_FILTER_BANDS.map((value) => ({
-    value,
-    label: formatTemperatureBand(value).replace('below', '<'),
-    accessibilityLabel: formatTemperatureBand(value),
-  })),
+  { value: null, label: 'All', detail: 'temperatures', accessibilityLabel: 'All temperatures' },
+  ...APPLICATION_FILTER_BANDS.map(createBandSegment),
 ];
 
 export function ApplicationListScreen({
   navigation,
   route,
 }: ReferenceScreenProps<'ApplicationList'>): ReactElement {
-  const { hasLargeText } = useLayout();
   const [method, setMethod] = useState<ApplicationMethod | null>(null);
   const [fluidType, setFluidType] = useState(route.params?.fluidType ?? null);
   const [band, setBand] = useState<string | null>(null);
@@ -60,7 +61,7 @@ export function ApplicationListScreen({
             segments={BAND_SEGMENTS}
             value={band}
             onChange={setBand}
-            hasTwoColumns={!hasLargeText}
+            hasTwoColumns
           />
         </>
       }

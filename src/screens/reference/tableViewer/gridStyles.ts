@@ -28,7 +28,7 @@ export const useGridStyles = createStylesHook((colors) => ({
   columnLabel: { paddingHorizontal: SPACING.xs / 2 },
   rowGroup: { borderTopWidth: 1, borderTopColor: colors.outline },
   rowHeader: { flexDirection: 'row', alignItems: 'center' },
-  rowLabel: { flex: 1, paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
+  rowLabel: { flex: 1, paddingLeft: SPACING.sm, paddingRight: SPACING.md / 2 },
   mixtures: { alignSelf: 'stretch', justifyContent: 'space-around' },
   row: { flex: 1, flexDirection: 'row' },
 }));

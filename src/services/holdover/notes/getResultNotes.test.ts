@@ -1,20 +1,8 @@
+import { createQuery } from '../../../../test/createQuery';
 import { getResultNotes } from './getResultNotes';
 
-const LIGHT_SNOW_QUERY = {
-  weather: 'snow',
-  intensity: 'light',
-  temperatureC: -3,
-  fluidType: 'IV',
-  fluidId: null,
-  mixture: '100/0',
-  flaps: 'retracted',
-  wingSurface: 'aluminum',
-  rotationSpeed: 'high115',
-  isDegreeSpecificAllowed: false,
-};
-
 function getLines(queryOverrides, result) {
-  const { notes, cautions } = getResultNotes({ ...LIGHT_SNOW_QUERY, ...queryOverrides }, result);
+  const { notes, cautions } = getResultNotes(createQuery(queryOverrides), result);
   const joinLines = (entries) => entries.map(({ text, citation }) => `${text} [${citation}]`).join('\n');
   return { notes: joinLines(notes), cautions: joinLines(cautions) };
 }

@@ -32,7 +32,7 @@ export interface ApplicationGuideline extends ApplicationSource, ApplicationRow 
 }
 
 /** null matches every value. */
-export interface ApplicationFilter {
+interface ApplicationFilter {
   method: ApplicationMethod | null;
   fluidType: FluidType | null;
   /** One of `APPLICATION_FILTER_BANDS`. */

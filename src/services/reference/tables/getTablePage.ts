@@ -16,7 +16,7 @@ import {
 } from './tableCatalogue';
 import type { TableGrid } from './tableGrid';
 
-export interface TablePage extends TableSummary, Guidance {
+interface TablePage extends TableSummary, Guidance {
   grids: TableGrid[];
   hasDegreeSpecificGrid: boolean;
 }
