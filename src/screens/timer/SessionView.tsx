@@ -38,11 +38,11 @@ export function SessionView({ session }: { session: Session }): ReactElement {
 
   const notices = <SessionNotices session={session} level={level} />;
   const details = <SessionDetails session={session} />;
-  const actions = (
-    <>
+  const dock = (
+    <ActionDock>
       <PrimaryTimerActions level={level} />
       <SecondaryTimerActions session={session} />
-    </>
+    </ActionDock>
   );
 
   return (
@@ -55,11 +55,12 @@ export function SessionView({ session }: { session: Session }): ReactElement {
               <TimerRing session={session} level={level} diameter={diameter} />
             </View>
             {!hasTwoPanes && notices}
-            {!areActionsDocked && actions}
+            {!areActionsDocked && <PrimaryTimerActions level={level} />}
             <SessionTimesCard session={session} level={level} />
             {!hasTwoPanes && details}
+            {!areActionsDocked && <SecondaryTimerActions session={session} />}
           </ScrollContent>
-          {!hasTwoPanes && areActionsDocked && <ActionDock>{actions}</ActionDock>}
+          {!hasTwoPanes && areActionsDocked && dock}
         </>
       }
       secondary={
@@ -70,7 +71,7 @@ export function SessionView({ session }: { session: Session }): ReactElement {
               {details}
               <SessionGuidance session={session} />
             </ScrollContent>
-            <ActionDock>{actions}</ActionDock>
+            {dock}
           </>
         )
       }

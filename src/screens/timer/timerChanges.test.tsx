@@ -153,6 +153,22 @@ describe('start edit', () => {
     expect(screen.getByText('That is more than 60 minutes before the timer was set.')).toBeOnTheScreen();
   });
 
+  it('keeps the alerts and a way back when its sheet throws', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    const services = await renderRunningTimer();
+    services.TimePicker = () => {
+      throw new Error('Simulated failure');
+    };
+    await pressControl('button', /^Start, /);
+    await pressControl('button', /^Set UTC time/);
+    consoleError.mockRestore();
+
+    await pressControl('button', 'Back');
+
+    expect(getTimerRing().getByText('55:00')).toBeOnTheScreen();
+    expect(listPendingAlerts(services)).toHaveLength(3);
+  });
+
   it('moves the start later only after a question with both end times', async () => {
     const services = await enterNewStart('05:15');
     await pressControl('button', 'Save start time');

@@ -5,7 +5,7 @@ import { BLOWING_SNOW_CAUTION, CAUTION_TEXTS } from '../holdover/explainResult';
 import { listLookups, type Session } from './session';
 import { findEndingChange, getEndTimes, listTimedResults } from './sessionTimes';
 
-export type SessionOutcome = 'withinTime' | 'expired' | 'noHoldover';
+type SessionOutcome = 'withinTime' | 'expired' | 'noHoldover';
 
 export const OUTCOME_LABELS: Record<SessionOutcome, string> = {
   withinTime: 'Within time',

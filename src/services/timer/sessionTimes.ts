@@ -3,7 +3,7 @@ import { getMinuteRange, type MinuteRange } from '../holdover/formatHoldover';
 import type { TimedResult } from '../holdover/holdoverTypes';
 import { listLookups, type Session, type SessionLookup } from './session';
 
-export interface EndTimes {
+interface EndTimes {
   minEndAt: number;
   maxEndAt: number;
 }

@@ -9,7 +9,7 @@ export type TimerLevel =
 
 export type LeadTimes = Pick<Settings, 'initialLeadMinutes' | 'lastLeadMinutes'>;
 
-export interface AlertTime {
+interface AlertTime {
   level: AlertLevel;
   fireAt: number;
 }

@@ -14,7 +14,7 @@ const timerStateSchema = z.object({
   /** A time that the device clock has reached. An earlier time at launch means that the clock was set back. */
   checkpointAt: z.number().nullable(),
 });
-export type TimerState = z.infer<typeof timerStateSchema>;
+type TimerState = z.infer<typeof timerStateSchema>;
 
 const initialState: TimerState = { session: null, logQueue: [], checkpointAt: null };
 

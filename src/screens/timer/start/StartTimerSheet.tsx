@@ -67,7 +67,9 @@ export function StartTimerSheet({ navigation }: RootScreenProps<'StartTimerSheet
       }
     >
       <ScrollContent>
-        <AppText color="textSecondary">The time counts from the start of the final anti-icing step.</AppText>
+        <AppText color="textSecondary">
+          Holdover time counts from the beginning of the final anti-icing step.
+        </AppText>
         {pickerZone === null && <QuickStartGrid onSelect={requestStart} />}
         <ClockTimeEntry
           title="Clock time"

@@ -25,7 +25,7 @@ import {
 } from '../sessionText';
 import { findEndingChange, getEndTimes, getSessionRange } from '../sessionTimes';
 
-export interface ReportSection {
+interface ReportSection {
   title: string;
   rows: { label: string; value: string }[];
 }
