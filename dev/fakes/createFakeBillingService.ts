@@ -23,14 +23,17 @@ export function createFakeBillingService(
     return purchase?.season === season ? { ...purchase, lastCheckedAt: clock.getNowMs() } : null;
   }
 
-  async function recordPurchase(productId: string): Promise<Entitlement> {
+  function createPurchase(productId: string): Entitlement {
     const nowMs = clock.getNowMs();
-    const entitlement = deriveEntitlement(
+    return deriveEntitlement(
       { purchaseId: PURCHASE_KEY, productId, state: 'purchased', purchasedAtMs: nowMs, isFinished: true },
       nowMs,
     ) as Entitlement;
-    await storage.setItem(PURCHASE_KEY, serializeRecord(entitlement));
-    return entitlement;
+  }
+
+  async function savePurchase(purchase: Entitlement | null): Promise<Entitlement | null> {
+    await storage.setItem(PURCHASE_KEY, serializeRecord(purchase));
+    return purchase;
   }
 
   async function getEntitlement(season: string): Promise<Entitlement | null> {
@@ -40,11 +43,11 @@ export function createFakeBillingService(
       case 'unchanged':
         return purchase;
       case 'purchased':
-        return purchase?.active ? purchase : recordPurchase(getProductId(season));
+        return purchase?.active ? purchase : savePurchase(createPurchase(getProductId(season)));
       case 'refunded':
-        return purchase && { ...purchase, active: false };
+        return savePurchase(purchase && { ...purchase, active: false });
       case 'empty':
-        return null;
+        return savePurchase(null);
     }
   }
 
@@ -59,7 +62,8 @@ export function createFakeBillingService(
       await simulateConnection(switches, 'store');
       if (switches.purchase === 'hangs') return new Promise(() => undefined);
       if (switches.purchase !== 'succeeds') return { kind: switches.purchase };
-      const entitlement = await recordPurchase(productId);
+      const entitlement = createPurchase(productId);
+      await savePurchase(entitlement);
       switches.storeAccount = 'unchanged';
       return { kind: 'purchased', entitlement };
     },

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { z } from 'zod';
 
 import type { StoredRecord } from '../storage/storedRecord';
@@ -34,13 +35,11 @@ export const billingSlice = createSlice({
     },
     applyStoreAnswer(state, { payload: { season, entitlement } }: PayloadAction<StoreAnswer>) {
       state.refreshId = null;
-      if (entitlement?.active && state.outcome === 'pending') state.outcome = null;
-      if (state.entitlement?.season === season) {
-        // Assigning equal values keeps the reference, so an unchanged answer causes no write.
-        Object.assign(state.entitlement, entitlement ?? { active: false });
-      } else if (entitlement) {
-        state.entitlement = entitlement;
-      }
+      const previous = state.entitlement;
+      const next = entitlement ?? (previous?.season === season ? { ...previous, active: false } : previous);
+      // An approval, a late purchase or a refund makes the earlier outcome obsolete.
+      if (next?.active !== previous?.active || next?.expiresAt !== previous?.expiresAt) state.outcome = null;
+      if (!shallowEqual(next, previous)) state.entitlement = next;
     },
     startRefresh(state, { payload: refreshId }: PayloadAction<string>) {
       state.refreshId = refreshId;

@@ -1,6 +1,4 @@
-import { createFrozenClock } from '../../../dev/fakes/createFakeClock';
-import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import { SAMPLE_NOW_MS } from '../../../dev/fakes/sampleRecords';
+import { createSnowServices } from '../../../test/launchStore';
 import { SECOND_MS } from '../clock/Clock';
 import { createAppStore } from '../store/createAppStore';
 import { entitlementRecord } from './billingSlice';
@@ -15,7 +13,7 @@ function createEntitlement(season: string) {
 
 function createContext() {
   jest.useFakeTimers();
-  const services = createFakeServices({ baseClock: createFrozenClock(SAMPLE_NOW_MS), textsByKey: {} });
+  const services = createSnowServices({ entitlement: null });
   return { billing: services.billing, store: createAppStore(services) };
 }
 
@@ -43,6 +41,26 @@ it('applies a purchase that completes after the timeout', async () => {
   await jest.advanceTimersByTimeAsync(2 * STORE_REQUEST_TIMEOUT_MS);
 
   expect(store.getState().billing.entitlement).toEqual(entitlement);
+});
+
+it('clears the outcome of a purchase that is then refunded', async () => {
+  const { billing, store } = createContext();
+  await store.dispatch(purchaseProduct(PRODUCT));
+  billing.getEntitlement = async () => null;
+
+  await store.dispatch(refreshEntitlement());
+
+  expect(store.getState().billing.outcome).toBeNull();
+});
+
+it('keeps a pending outcome through a refresh that finds no purchase', async () => {
+  const { billing, store } = createContext();
+  billing.purchase = async () => ({ kind: 'pending' });
+  await store.dispatch(purchaseProduct(PRODUCT));
+
+  await store.dispatch(refreshEntitlement());
+
+  expect(store.getState().billing.outcome).toBe('pending');
 });
 
 it('sends one purchase for a double tap', async () => {
