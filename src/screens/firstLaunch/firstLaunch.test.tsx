@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createSampleRecords, LIGHT_SNOW } from '../../../dev/fakes/sampleRecords';
-import { getResultCard, typeTemperature } from '../../../test/calculatorActions';
+import { getResultCard } from '../../../test/calculatorActions';
 import { renderApp, restartApp, setDevice } from '../../../test/renderApp';
 import { openSettingsPage } from '../../../test/settingsActions';
 import { enterText, pressControl } from '../../../test/userActions';
@@ -53,7 +53,7 @@ describe('first launch', () => {
 
   it('masks the times and offers the subscription after a fresh install', async () => {
     await completeFirstLaunch();
-    await typeTemperature('-3');
+    await pressControl('button', 'Colder');
     await pressControl('radio', 'Snow');
     await pressControl('radio', 'Night');
     await pressControl('radio', /^Light/);
@@ -62,6 +62,13 @@ describe('first launch', () => {
 
     await pressControl('button', 'Subscribe');
     expect(screen.getByRole('button', { name: 'Subscribe for €29.99' })).toBeEnabled();
+  });
+
+  it.each(['Reference', 'SNOWTAM'])('opens %s after a fresh install', async (tabName) => {
+    await completeFirstLaunch();
+    await pressControl('tab', tabName);
+
+    expect(screen.getByRole('heading', { name: tabName })).toBeOnTheScreen();
   });
 
   it('opens on the HOT tab at the next launch', async () => {
