@@ -18,7 +18,7 @@ export function LogoHeading({ title, subtitle, children }: LogoHeadingProps): Re
     <View style={styles.heading}>
       <AppLogo size={isTablet ? 104 : 72} />
       <View style={styles.texts}>
-        <AppText variant="figure" isCentered>
+        <AppText variant="figure" isCentered style={styles.title}>
           {title}
         </AppText>
         <AppText color="textSecondary" isCentered>
@@ -32,5 +32,6 @@ export function LogoHeading({ title, subtitle, children }: LogoHeadingProps): Re
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  title: { fontVariant: ['proportional-nums'] },
   texts: { alignSelf: 'stretch' },
 });

@@ -23,6 +23,8 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
   /** Lays the segments out in rows of two, for labels that do not fit on one row. */
   hasTwoColumns?: boolean;
+  /** Draws each segment as a tile of its own, for a choice that starts without a selection. */
+  hasTiles?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,6 +34,7 @@ export function SegmentedControl<Value>({
   value,
   onChange,
   hasTwoColumns,
+  hasTiles,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
@@ -42,7 +45,7 @@ export function SegmentedControl<Value>({
     <View
       role="radiogroup"
       aria-label={accessibilityLabel}
-      style={[styles.track, isSingleRow && styles.singleRow, style]}
+      style={[styles.track, isSingleRow && styles.singleRow, hasTiles && styles.tiledTrack, style]}
     >
       {segments.map((segment) => {
         const isSelected = segment.value === value;
@@ -59,6 +62,7 @@ export function SegmentedControl<Value>({
               styles.segment,
               hasTwoColumns && styles.halfWidth,
               isSingleRow && styles.shrinkable,
+              hasTiles && styles.tile,
               getSelectionStyle(isSelected),
             ]}
           >
@@ -96,4 +100,6 @@ const useStyles = createStylesHook((colors) => ({
   singleRow: { flexWrap: 'nowrap' },
   shrinkable: { flexShrink: 1, paddingHorizontal: 0 },
   halfWidth: { flexBasis: '45%' },
+  tiledTrack: { gap: SPACING.sm, backgroundColor: 'transparent' },
+  tile: { paddingVertical: SPACING.xs, backgroundColor: colors.surfaceVariant },
 }));

@@ -8,10 +8,12 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** The base of every control: it requires a label, and shows the pressed and disabled states. */
 export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
+  // A busy control is disabled too, but its label reports the progress and must stay legible.
+  const isDimmed = pressableProps.disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role="button"
-      style={({ pressed }) => [style, pressed && styles.pressed, pressableProps.disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
       {...pressableProps}
     />
   );

@@ -103,6 +103,15 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
   createSettingsScenario('update-offline', CHECK_FOR_UPDATE, { switches: { network: 'offline' } }),
   createSettingsScenario('update-outdated', [/^Guidelines/], { nowMs: Date.parse('2027-10-20T05:12:00Z') }),
   {
+    name: 'settings-update-deferred',
+    conditions: LIGHT_SNOW,
+    switches: { updateFile: 'newer' },
+    runSteps: async (page) => {
+      await pressButtons(page, 'Start timer', /^Now,/);
+      await openSettings(page, ...CHECK_FOR_UPDATE);
+    },
+  },
+  {
     name: 'settings-alerts',
     runSteps: async (page) => {
       await openSettings(page, /^Alerts/);

@@ -36,7 +36,8 @@ export function AircraftFields({
       </Card>
       <ChoiceCard
         title="Rotation speed"
-        hint="Sets each fluid’s lowest use temperature and the ice pellet allowance. If unsure of the class, ask the manufacturer."
+        hint="Sets the fluid’s lowest use temperature and the ice pellet times. If unsure, ask the manufacturer."
+        hasTiles
         hasTwoColumns
         segments={ROTATION_SPEED_SEGMENTS}
         error={errors?.rotationSpeed}
@@ -46,6 +47,7 @@ export function AircraftFields({
       <ChoiceCard
         title="Wing surface"
         hint="Type I times are shorter on composite surfaces."
+        hasTiles
         hasTwoColumns
         segments={WING_SURFACE_SEGMENTS}
         error={errors?.wingSurface}
@@ -55,6 +57,7 @@ export function AircraftFields({
       <ChoiceCard
         title="Flaps and slats"
         hint={FLAP_HINT}
+        hasTiles
         hasTwoColumns
         segments={FLAP_SEGMENTS}
         error={errors?.flaps}

@@ -19,6 +19,7 @@ export function AircraftSheet({ navigation }: RootScreenProps<'AircraftSheet'>):
           <ChoiceCard
             title={`Flaps and slats · ${aircraft.name}`}
             hint={FLAP_HINT}
+            hasTiles
             hasTwoColumns
             segments={FLAP_SEGMENTS}
             value={aircraft.flaps}

@@ -16,10 +16,20 @@ export const WING_SURFACE_SEGMENTS: Segment<WingSurface>[] = [
 ];
 
 export const FLAP_SEGMENTS: Segment<FlapSetting>[] = [
-  { value: 'retracted', label: FLAP_LABELS.retracted, detail: 'Until near take-off' },
-  { value: 'extended', label: FLAP_LABELS.extended, detail: 'From before spraying' },
+  {
+    value: 'retracted',
+    label: 'Up',
+    detail: 'Until near take-off',
+    accessibilityLabel: FLAP_LABELS.retracted,
+  },
+  {
+    value: 'extended',
+    label: 'Extended',
+    detail: 'From before spraying',
+    accessibilityLabel: FLAP_LABELS.extended,
+  },
 ];
 
 /** GI p. 35. */
 export const FLAP_HINT =
-  'Fluid runs off flaps or slats that are extended from spraying to take-off, so the shorter, adjusted tables apply.';
+  'Extended from spraying to take-off, they shed fluid sooner, so the shorter tables apply.';

@@ -14,12 +14,12 @@ export function Disclaimer(): ReactElement {
       <InfoRow
         icon="airplane-takeoff"
         title="A time is an estimate"
-        text="Fluid can fail sooner. The pilot in command decides whether the aircraft is clean for take-off."
+        text="Fluid can fail sooner. The pilot in command must ensure a clean aircraft."
       />
       <InfoRow
         icon="update"
         title="Check for the latest update"
-        text="Guidelines can be revised in mid-season. You must check that the issue in use is the latest."
+        text="Guidelines can be revised in mid-season. Make sure that you have the latest issue."
       />
     </ListGroup>
   );

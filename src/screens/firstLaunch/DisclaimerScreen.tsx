@@ -31,5 +31,5 @@ export function DisclaimerScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xs },
 });

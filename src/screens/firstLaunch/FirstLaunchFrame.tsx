@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { CenteredPanel } from '../../components/CenteredPanel';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StorageNotices } from '../navigation/StorageNotices';
@@ -12,7 +12,6 @@ interface FirstLaunchFrameProps {
   children: ReactNode;
 }
 
-/** Fills a phone, and is a centred column on a tablet. */
 export function FirstLaunchFrame({
   title,
   stepNumber,
@@ -20,19 +19,12 @@ export function FirstLaunchFrame({
   children,
 }: FirstLaunchFrameProps): ReactElement {
   return (
-    <View style={styles.window}>
-      <View style={styles.column}>
-        <Screen title={title} subtitle={`Step ${stepNumber} of 2`} footer={footer}>
-          {/* An unreadable record can also lead here, and the notice says why the step is repeated. */}
-          <StorageNotices />
-          <ScrollContent>{children}</ScrollContent>
-        </Screen>
-      </View>
-    </View>
+    <CenteredPanel>
+      <Screen title={title} subtitle={`Step ${stepNumber} of 2`} footer={footer}>
+        {/* An unreadable record can also lead here, and the notice says why the step is repeated. */}
+        <StorageNotices />
+        <ScrollContent>{children}</ScrollContent>
+      </Screen>
+    </CenteredPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  window: { flex: 1, alignItems: 'center' },
-  column: { flex: 1, width: '100%', maxWidth: 600 },
-});

@@ -23,7 +23,7 @@ export function EditionGroup({ publisher }: { publisher: Publisher }): ReactElem
   const pendingEdition = useAppSelector((state) => selectPendingEdition(state, publisher));
 
   function openSourcePage(): void {
-    links.openUrl(edition.sourceUrl).catch(() => showToast({ message: 'The page could not be opened.' }));
+    links.openUrl(edition.sourceUrl).catch(() => showToast({ message: 'Could not open the page.' }));
   }
 
   return (

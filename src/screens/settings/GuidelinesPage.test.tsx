@@ -116,5 +116,5 @@ it('reports a link that cannot be opened', async () => {
   jest.spyOn(services.links, 'openUrl').mockRejectedValue(new Error('Simulated failure'));
   await pressControl('button', 'Open the FAA’s page');
 
-  expect(screen.getByText('The page could not be opened.')).toBeOnTheScreen();
+  expect(screen.getByText('Could not open the page.')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AppText } from '../../components/AppText';
 import { ChoiceCard } from '../../components/ChoiceCard';
 import { Footnote } from '../../components/Footnote';
 import { ListGroup } from '../../components/ListGroup';
@@ -7,13 +8,13 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SwitchRow } from '../../components/SwitchRow';
+import { getProvenanceLimits } from '../../services/dataset/edition';
 import { formatLeadTimes } from '../../services/settings/leadTimes';
 import { updateSettings } from '../../services/settings/settingsSlice';
 import { changeDefaultAuthority } from '../../services/settings/settingsThunks';
 import { useAppDispatch, useAppSelector } from '../../services/store/hooks';
 import { useRootNavigation } from '../navigation/routes';
 import { AUTHORITY_SEGMENTS } from '../shared/segments';
-import { ProvenanceLimits } from './ProvenanceLimits';
 import type { SettingsPageProps } from './settingsRoutes';
 
 export function OperatorPage({ onBack }: SettingsPageProps): ReactElement {
@@ -26,7 +27,7 @@ export function OperatorPage({ onBack }: SettingsPageProps): ReactElement {
       <ScrollContent>
         <ChoiceCard
           title="Default authority"
-          hint="The HOT tab starts with these tables. EASA uses the FAA’s."
+          hint="The HOT tab starts with this authority. EASA directs operators to the FAA’s tables."
           segments={AUTHORITY_SEGMENTS}
           value={settings.authority}
           onChange={(authority) => dispatch(changeDefaultAuthority(authority))}
@@ -55,9 +56,9 @@ export function OperatorPage({ onBack }: SettingsPageProps): ReactElement {
         </ListGroup>
         <Footnote>
           Snow times for each degree, in place of each band, for the FAA and EASA. Turn this on only if your
-          operation is approved for them.
+          operation is approved for them.{' '}
+          <AppText variant="captionStrong">{getProvenanceLimits('FAA', true).join(' ')}</AppText>
         </Footnote>
-        <ProvenanceLimits authority="FAA" isDegreeSpecific={settings.isDegreeSpecificAllowed} />
       </ScrollContent>
     </Screen>
   );

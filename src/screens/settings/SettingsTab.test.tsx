@@ -97,7 +97,7 @@ describe('operator rules', () => {
 });
 
 describe('units and times', () => {
-  it.each(['Fahrenheit', 'Metres', 'Start in device time', 'End in UTC'])(
+  it.each(['Fahrenheit', 'Metres', 'Start in local time', 'End in UTC'])(
     'keeps "%s" after a restart',
     async (name) => {
       const services = await renderApp();

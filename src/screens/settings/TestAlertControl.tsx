@@ -34,7 +34,7 @@ function TestAlertBanner({ outcome }: { outcome: TestAlertOutcome }): ReactEleme
 
   function openSystemSettings(): void {
     const request = outcome === 'denied' ? links.openAppSettings() : alerts.openExactAlarmSettings();
-    request.catch(() => showToast({ message: 'The system settings could not be opened.' }));
+    request.catch(() => showToast({ message: 'Could not open the system settings.' }));
   }
 
   const lacksPermission = outcome === 'denied' || outcome === 'inexact';

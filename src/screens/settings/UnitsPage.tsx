@@ -24,13 +24,13 @@ export function UnitsPage({ onBack }: SettingsPageProps): ReactElement {
         <SettingChoice
           settingName="startClock"
           title="Start time"
-          hint="You enter the start in this clock, and the timer shows it first."
+          hint="Local is the time that this device is set to."
           segments={START_CLOCK_SEGMENTS}
         />
         <SettingChoice
           settingName="endDisplay"
           title="End time"
-          hint="The large figure on the timer. The others stay visible, smaller."
+          hint="The large figure on the timer."
           segments={END_DISPLAY_SEGMENTS}
         />
       </ScrollContent>

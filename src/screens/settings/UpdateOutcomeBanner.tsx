@@ -24,13 +24,13 @@ const BANNERS: Record<UpdateOutcome | 'deferred', ComponentProps<typeof Banner>>
   failed: {
     tone: 'error',
     title: 'Update failed',
-    message: 'The issues shown here stay in use. Try again later.',
+    message: 'The current tables stay in use. Try again later.',
   },
   offline: {
     tone: 'warning',
     icon: 'cloud-off-outline',
     title: 'You are offline',
-    message: 'Connect and try again. The issues shown here stay in use.',
+    message: 'Connect and try again.',
   },
 };
 

@@ -19,11 +19,11 @@ export const VISIBILITY_UNIT_SEGMENTS: Segment<Settings['visibilityUnit']>[] = [
 
 export const START_CLOCK_SEGMENTS: Segment<Settings['startClock']>[] = [
   { value: 'utc', label: 'UTC', accessibilityLabel: 'Start in UTC' },
-  { value: 'device', label: 'Device time', accessibilityLabel: 'Start in device time' },
+  { value: 'device', label: 'Local', accessibilityLabel: 'Start in local time' },
 ];
 
 export const END_DISPLAY_SEGMENTS: Segment<Settings['endDisplay']>[] = [
   { value: 'countdown', label: 'Countdown' },
   { value: 'utc', label: 'UTC', accessibilityLabel: 'End in UTC' },
-  { value: 'device', label: 'Device time', accessibilityLabel: 'End in device time' },
+  { value: 'device', label: 'Local', accessibilityLabel: 'End in local time' },
 ];

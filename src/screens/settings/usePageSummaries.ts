@@ -24,6 +24,6 @@ export function usePageSummaries(): Record<SettingsPageName, string> {
     alerts: summariseAlertSignals(settings),
     units: summariseUnits(settings),
     subscription: formatSubscriptionStatus(entitlement, isUnlocked),
-    about: 'Disclaimer, data sources and licences',
+    about: 'Disclaimer, sources, licences',
   };
 }

@@ -4,8 +4,8 @@ import { Button } from '../../components/Button';
 import { dismissStoreOutcome } from '../../services/billing/billingSlice';
 import { purchaseProduct } from '../../services/billing/billingThunks';
 import { useAppDispatch, useAppSelector } from '../../services/store/hooks';
-import { StoreOutcomeBanner } from './StoreOutcomeBanner';
 import { RestoreButton } from './RestoreButton';
+import { StoreOutcomeBanner } from './StoreOutcomeBanner';
 import { useProduct } from './useProduct';
 
 export function PurchaseOffer({ season }: { season: string }): ReactElement {

@@ -55,12 +55,12 @@ export function SubscriptionView({ onBack }: { onBack?: () => void }): ReactElem
         {entitlement && !isUnlocked && (
           <Banner tone="warning" title="Subscription ended" message={explainLapse(entitlement, season)} />
         )}
-        <LogoHeading title={formatSeason(season)} subtitle="One payment for one year. It does not renew.">
+        <LogoHeading title={formatSeason(season)} subtitle="One payment, no automatic renewal">
           {isUnlocked && <Badge tone="success" label={formatSubscriptionStatus(entitlement, isUnlocked)} />}
         </LogoHeading>
         <IncludedFeatures />
         <Footnote>
-          It covers this season’s tables, not the next season’s. SNOWTAM and Reference need no subscription.
+          It unlocks this season’s tables for one year. SNOWTAM and Reference need no subscription.
         </Footnote>
       </ScrollContent>
     </Screen>

@@ -3,7 +3,7 @@ import type { Settings } from './settings';
 const DISPLAY_LABELS: Record<Settings['endDisplay'], string> = {
   countdown: 'countdown',
   utc: 'UTC',
-  device: 'device time',
+  device: 'local time',
 };
 
 export function summariseOperator(settings: Settings): string {
