@@ -3,7 +3,7 @@ import { selectSubscriptionSeason } from '../../services/billing/billingSelector
 import { formatSubscriptionStatus } from '../../services/billing/subscriptionStatus';
 import { selectDataset } from '../../services/dataset/datasetSelectors';
 import { formatSeason, isSeasonOutdated } from '../../services/dataset/edition';
-import { summariseAlertSignals, summariseOperator, summariseUnits } from '../../services/settings/summaries';
+import { summarizeAlertSignals, summarizeOperator, summarizeUnits } from '../../services/settings/summaries';
 import { useAppSelector } from '../../services/store/hooks';
 import { useClockValue } from '../shared/useClockValue';
 import { useIsSeasonUnlocked } from '../shared/useIsSeasonUnlocked';
@@ -18,11 +18,11 @@ export function usePageSummaries(): Record<SettingsPageName, string> {
   const isOutdated = useClockValue((nowMs) => isSeasonOutdated(edition, nowMs));
 
   return {
-    operator: summariseOperator(settings),
+    operator: summarizeOperator(settings),
     guidelines: `${formatSeason(edition.season)} · ${isOutdated ? 'outdated' : edition.version}`,
     aircraft: aircraftName ?? 'None chosen',
-    alerts: summariseAlertSignals(settings),
-    units: summariseUnits(settings),
+    alerts: summarizeAlertSignals(settings),
+    units: summarizeUnits(settings),
     subscription: formatSubscriptionStatus(entitlement, isUnlocked),
     about: 'Disclaimer, sources, licences',
   };

@@ -7,12 +7,10 @@ import { InputBox } from '../../components/InputBox';
 import { RADIUS, SPACING, TYPOGRAPHY } from '../../components/theme/tokens';
 import { useToast } from '../../components/ToastProvider';
 import { useLayout } from '../../components/useLayout';
-import { applyTimeout } from '../../services/async/applyTimeout';
 import { MAX_INPUT_LENGTH } from '../../services/runwayReport/decodeRunwayReports';
 import { decodeAndSave } from '../../services/runwayReport/history/decodeHistoryThunks';
-import { useAppDispatch, useServices } from '../../services/store/hooks';
-
-const CLIPBOARD_TIMEOUT_MS = 20_000;
+import { useAppDispatch } from '../../services/store/hooks';
+import { useReadClipboard } from '../shared/useReadClipboard';
 
 const PROBLEMS = {
   tooLong: {
@@ -27,7 +25,7 @@ const PROBLEMS = {
 
 export function ReportInput({ onDecoded }: { onDecoded: () => void }): ReactElement {
   const dispatch = useAppDispatch();
-  const { clipboard } = useServices();
+  const readClipboard = useReadClipboard();
   const { isTablet } = useLayout();
   const showToast = useToast();
   const [text, setText] = useState('');
@@ -47,10 +45,9 @@ export function ReportInput({ onDecoded }: { onDecoded: () => void }): ReactElem
   }
 
   async function pasteText(): Promise<void> {
-    const pastedText = await applyTimeout(clipboard.readText(), CLIPBOARD_TIMEOUT_MS).catch(() => null);
-    if (pastedText === null) showToast({ message: 'The clipboard could not be read.' });
-    else if (pastedText.trim() === '') showToast({ message: 'The clipboard has no text.' });
-    else if (pastedText.length > MAX_INPUT_LENGTH) setProblem('tooLong');
+    const pastedText = await readClipboard();
+    if (pastedText === null) return;
+    if (pastedText.length > MAX_INPUT_LENGTH) setProblem('tooLong');
     else replaceText(pastedText, 'Text replaced');
   }
 

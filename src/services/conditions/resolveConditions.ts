@@ -8,7 +8,7 @@ import { getIntensityFromSnowRate } from './snowRate';
 
 export type MissingCondition = 'temperature' | 'weather' | 'lighting' | 'intensity';
 
-export type ResolvedConditions =
+type ResolvedConditions =
   { kind: 'complete'; conditions: Conditions } | { kind: 'incomplete'; missingInput: MissingCondition };
 
 export const MISSING_CONDITION_PROMPTS: Record<MissingCondition, string> = {

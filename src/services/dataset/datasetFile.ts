@@ -80,7 +80,7 @@ export interface HoldoverTable {
   rows: HoldoverRow[];
 }
 
-export interface DegreeSpecificRow {
+interface DegreeSpecificRow {
   temperatureC: number;
   cells: ([minMinutes: number, maxMinutes: number] | null)[];
 }

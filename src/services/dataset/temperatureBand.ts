@@ -1,5 +1,5 @@
 /** An open end is ±Infinity. */
-export interface TemperatureBand {
+interface TemperatureBand {
   warmLimitC: number;
   includesWarmLimit: boolean;
   coldLimitC: number;

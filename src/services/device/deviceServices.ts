@@ -1,36 +1,36 @@
-export interface ClipboardService {
+interface ClipboardService {
   readText(): Promise<string>;
   writeText(text: string): void;
 }
 
-export interface ShareService {
+interface ShareService {
   /** Opens the share sheet. Resolves also when the user dismisses it. */
   shareText(content: { title: string; text: string }): Promise<void>;
 }
 
-export interface HapticsService {
+interface HapticsService {
   vibrate(severity: 'warning' | 'error'): void;
 }
 
-export interface NetworkStatus {
+interface NetworkStatus {
   isOnline(): Promise<boolean>;
 }
 
-export interface KeepAwakeService {
+interface KeepAwakeService {
   activate(): void;
   deactivate(): void;
 }
 
-export interface SplashService {
+interface SplashService {
   hide(): Promise<void>;
 }
 
-export interface SystemLinks {
+interface SystemLinks {
   openUrl(url: string): Promise<void>;
   openAppSettings(): Promise<void>;
 }
 
-export interface AppLifecycle {
+interface AppLifecycle {
   /** Calls `listener` on each return to the foreground. Returns the unsubscribe function. */
   subscribeToForeground(listener: () => void): () => void;
   /** Calls `listener` each time the app enters the background. Returns the unsubscribe function. */

@@ -33,7 +33,7 @@ function explainWeather(query: HoldoverQuery): string {
   if (isSnowWeather(query.weather)) {
     return 'Heavy snow has no holdover time. Take-off needs your operator’s approved heavy snow procedure.';
   }
-  return 'No time is published for this mix of precipitation. Follow your operator’s procedures.';
+  return 'No time is published for this mix. If it includes moderate or heavy freezing rain, take-off is not approved.';
 }
 
 function explainBrandRequired(query: HoldoverQuery): string {

@@ -18,7 +18,7 @@ export function getMinuteRange(result: TimedResult): MinuteRange {
 }
 
 /** Returns h:mm, as the tables print it. */
-export function formatHoursAndMinutes(minutes: number): string {
+function formatHoursAndMinutes(minutes: number): string {
   return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
 }
 

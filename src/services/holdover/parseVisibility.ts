@@ -2,7 +2,7 @@ import type { Visibility, VisibilityUnit } from '../dataset/vocabulary';
 
 export type VisibilityError = 'notANumber' | 'looksLikeMetres' | 'looksLikeMiles';
 
-export type ParsedVisibility =
+type ParsedVisibility =
   { kind: 'empty' } | { kind: 'valid'; visibility: Visibility } | { kind: 'invalid'; error: VisibilityError };
 
 /** The METAR code for 10 km or more, which CAVOK implies. */

@@ -4,7 +4,7 @@ import type { AskQuestion } from './metarQuestions';
 import type { PrecipitationCode } from './parseWeatherGroup';
 
 /** 'none': the pilot's answer rules out every condition of the tables. */
-export type Classification = Weather | 'none' | 'unanswered';
+type Classification = Weather | 'none' | 'unanswered';
 
 /** A key lists its codes in alphabetical order. Every other combination is a mixture without times (GI p. 23). */
 const WEATHER_BY_CODES: Partial<Record<string, Weather>> = {

@@ -22,7 +22,7 @@ export interface MetarReport extends MetarBody {
 export type MetarRefusalReason =
   'empty' | 'tooLong' | 'forecast' | 'notMetar' | 'invalidTime' | 'severalStations';
 
-export interface MetarRefusal {
+interface MetarRefusal {
   kind: 'refusal';
   reason: MetarRefusalReason;
   stations: string[];
@@ -31,7 +31,7 @@ export interface MetarRefusal {
   weatherGroups: [];
 }
 
-export type DecodedMetar = MetarReport | MetarRefusal;
+type DecodedMetar = MetarReport | MetarRefusal;
 
 function createRefusal(reason: MetarRefusalReason, stations: string[] = []): MetarRefusal {
   return { kind: 'refusal', reason, stations, temperatureC: null, visibility: null, weatherGroups: [] };

@@ -1,7 +1,7 @@
 import type { Visibility, VisibilityUnit } from '../dataset/vocabulary';
 import { parseVisibility } from '../holdover/parseVisibility';
 
-export interface MetarRemarks {
+interface MetarRemarks {
   surfaceVisibility: Visibility | null;
   unreadableGroups: string[];
   isWeatherSensorOff: boolean;

@@ -8,7 +8,7 @@ export interface ReportText {
   remarksText: string;
 }
 
-export interface SplitText {
+interface SplitText {
   reports: ReportText[];
   hasForecast: boolean;
 }

@@ -25,7 +25,7 @@ export type MetarOutcome =
   | { kind: 'temperatureOnly'; temperatureC: number; reason: TemperatureOnlyReason }
   | { kind: 'blocked'; reason: BlockedReason };
 
-export interface MetarSuggestion {
+interface MetarSuggestion {
   outcome: MetarOutcome;
   /** The questions that apply, answered or not, in the order in which they arise. */
   questions: MetarQuestion[];

@@ -6,11 +6,11 @@ const FICON = '!BTV 01/044 BTV RWY 15 FICON 5/5/5 100 PCT WET OBS AT 2701090410.
 const RSC = 'RSC 07/25 DRY. VALID JAN 09 0400 - JAN 09 1200.';
 
 const decode = (text: string) => decodeRunwayReports(text, NOW);
-const listAerodromes = (text: string) => decode(text).reports.map(({ aerodrome }) => aerodrome);
+const listAerodromes = (text: string) => decodeText(text).reports.map(({ aerodrome }) => aerodrome);
 
 describe('decodeRunwayReports', () => {
   it('returns text without a report as otherText', () => {
-    expect(decode('Crew bus at 0615')).toEqual({
+    expect(decodeText('Crew bus at 0615')).toEqual({
       reports: [],
       otherText: ['CREW BUS AT 0615'],
       isTooLong: false,
@@ -22,7 +22,7 @@ describe('decodeRunwayReports', () => {
   });
 
   it('refuses input over MAX_INPUT_LENGTH characters', () => {
-    expect(decode(`ENGM ${WET_LINE}`.padEnd(MAX_INPUT_LENGTH + 1))).toMatchObject({
+    expect(decodeText(`ENGM ${WET_LINE}`.padEnd(MAX_INPUT_LENGTH + 1))).toMatchObject({
       reports: [],
       isTooLong: true,
     });
@@ -30,7 +30,7 @@ describe('decodeRunwayReports', () => {
 
   it.each(['\n', ' '])('separates reports of all formats joined by %j', (separator) => {
     const legacy = '(SNOWTAM 0007 A) LOWI B) 01090400 C) 08 F) 4/4/4 H) 3/3/3)';
-    const { reports } = decode([`ENGM ${WET_LINE}`, FICON, RSC, legacy].join(separator));
+    const { reports } = decodeText([`ENGM ${WET_LINE}`, FICON, RSC, legacy].join(separator));
 
     expect(reports.map(({ format }) => format)).toEqual(['snowtam', 'ficon', 'rsc', 'legacySnowtam']);
     expect(reports.flatMap(({ errors }) => errors)).toEqual([]);
@@ -47,14 +47,14 @@ describe('decodeRunwayReports', () => {
     'A0012/27 NOTAMN\nA) ENBR B) 2701090400 C) 2701091000\nE) RWY 01L CLSD',
     'METAR ENGM 090450Z 01005KT 9999 M03/M05 Q1010',
   ])('ends a SNOWTAM at the next briefing entry %j', (entry) => {
-    const { reports, otherText } = decode(`SNOWTAM\nENGM\n${WET_LINE}\n${entry}`);
+    const { reports, otherText } = decodeText(`SNOWTAM\nENGM\n${WET_LINE}\n${entry}`);
 
     expect(reports).toMatchObject([{ remarks: [], runways: [{ remarks: [] }] }]);
     expect(otherText).toEqual([entry]);
   });
 
   it('ends a SNOWTAM at its closing parenthesis', () => {
-    const { otherText } = decode(`(SNOWTAM 0001 ENGM ${WET_LINE} TWY A (NORTH) POOR.)\nFUEL 8200 KG`);
+    const { otherText } = decodeText(`(SNOWTAM 0001 ENGM ${WET_LINE} TWY A (NORTH) POOR.)\nFUEL 8200 KG`);
 
     expect(otherText).toEqual(['FUEL 8200 KG']);
   });
@@ -64,7 +64,7 @@ describe('decodeRunwayReports', () => {
   });
 
   it('reads a report quoted in an e-mail', () => {
-    expect(decode(`> SNOWTAM 0001\n> ENGM\n> ${WET_LINE}`).reports).toMatchObject([
+    expect(decodeText(`> SNOWTAM 0001\n> ENGM\n> ${WET_LINE}`).reports).toMatchObject([
       { aerodrome: 'ENGM', errors: [] },
     ]);
   });

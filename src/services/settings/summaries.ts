@@ -6,12 +6,12 @@ const DISPLAY_LABELS: Record<Settings['endDisplay'], string> = {
   device: 'local time',
 };
 
-export function summariseOperator(settings: Settings): string {
+export function summarizeOperator(settings: Settings): string {
   const { authority, initialLeadMinutes, lastLeadMinutes } = settings;
   return `${authority} · warnings at ${initialLeadMinutes} and ${lastLeadMinutes}\u00a0min`;
 }
 
-export function summariseUnits({
+export function summarizeUnits({
   temperatureUnit,
   visibilityUnit,
   startClock,
@@ -21,7 +21,7 @@ export function summariseUnits({
   return [`°${temperatureUnit}`, visibilityUnit, ...clockLabels].join(' · ');
 }
 
-export function summariseAlertSignals({ alertSignals }: Pick<Settings, 'alertSignals'>): string {
+export function summarizeAlertSignals({ alertSignals }: Pick<Settings, 'alertSignals'>): string {
   function describeSignal(signalName: 'hasSound' | 'hasVibration'): string {
     const states = Object.values(alertSignals).map((signals) => signals[signalName]);
     if (states.every(Boolean)) return 'on';

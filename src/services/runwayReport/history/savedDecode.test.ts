@@ -7,17 +7,17 @@ const summarize = (text: string) =>
 
 describe('summarizeReports', () => {
   it('takes code 0 as the lowest code', () => {
-    expect(summarize(`ENGM ${createLine('3/0/1')}`).lowestCode).toBe(0);
+    expect(summarizeText(`ENGM ${createLine('3/0/1')}`).lowestCode).toBe(0);
   });
 
   it('has no lowest code when one code is unreadable', () => {
-    expect(summarize(`ENGM ${createLine('5/X/5')}`).lowestCode).toBeNull();
+    expect(summarizeText(`ENGM ${createLine('5/X/5')}`).lowestCode).toBeNull();
   });
 
   it('ignores the filler codes of an unused runway', () => {
     const unusedRunway = '01090455 01R 0/0/0 NR/NR/NR NR/NR/NR NR/NR/NR RWY 01R NOT IN USE.';
 
-    expect(summarize(`ENGM ${createLine('3/3/3')} ${unusedRunway}`).lowestCode).toBe(3);
+    expect(summarizeText(`ENGM ${createLine('3/3/3')} ${unusedRunway}`).lowestCode).toBe(3);
   });
 
   it('names the first three aerodromes and counts the rest', () => {
@@ -25,6 +25,6 @@ describe('summarizeReports', () => {
       (aerodrome) => `${aerodrome} ${createLine('1/1/1')}`,
     );
 
-    expect(summarize(briefing.join('\n')).title).toBe('ENGM, ENBR, ENZV +2');
+    expect(summarizeText(briefing.join('\n')).title).toBe('ENGM, ENBR, ENZV +2');
   });
 });

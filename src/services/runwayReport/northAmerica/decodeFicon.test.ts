@@ -8,7 +8,7 @@ const decode = (body: string, endTime = '2701100410') =>
 
 describe('a runway FICON', () => {
   it('decodes the code and layers of each third', () => {
-    const { runways } = decode(
+    const { runways } = decodeText(
       'RWY 33 FICON 5/3/1 100 PCT WET, 40 PCT 1/4IN DRY SN AND 30 PCT COMPACTED SN, PATCHY ICE',
     );
 
@@ -28,7 +28,7 @@ describe('a runway FICON', () => {
   it('applies one description without codes to all thirds', () => {
     const third = { conditionCode: null, layers: [{ depthInches: 0.125, surface: 'SLUSH OVER ICE' }] };
 
-    expect(decode('RWY 15 FICON 1/8IN SLUSH OVER ICE').runways[0].thirds).toMatchObject([
+    expect(decodeText('RWY 15 FICON 1/8IN SLUSH OVER ICE').runways[0].thirds).toMatchObject([
       third,
       third,
       third,
@@ -36,7 +36,7 @@ describe('a runway FICON', () => {
   });
 
   it('lists treatment, snowbanks, remainder and braking action separately', () => {
-    const { runways } = decode(
+    const { runways } = decodeText(
       'RWY 15 FICON 5/5/5 100 PCT WET PLOWED 100FT WID 18IN BERMS REMAINDER 2IN DRY SN BA GOOD',
     );
 
@@ -58,7 +58,7 @@ describe('a runway FICON', () => {
     ['the stated end', '2701091000', '2027-01-09T10:00Z'],
     ['24 hours if the stated end is later', '2701200000', '2027-01-10T04:10Z'],
   ])('expires at %s', (_, endTime, expected) => {
-    expect(decode('RWY 15 FICON 10 PCT ICE', endTime).expiresAt).toBe(Date.parse(expected));
+    expect(decodeText('RWY 15 FICON 10 PCT ICE', endTime).expiresAt).toBe(Date.parse(expected));
   });
 
   it.each([
@@ -67,7 +67,7 @@ describe('a runway FICON', () => {
     ['surface', 'DRY, 50 PCT ICE', 'RWY 15 FICON 6/1/1 DRY, 50 PCT ICE'],
     ['runway', '51', 'RWY 51 FICON 5/5/5 100 PCT WET'],
   ])('flags %s %j', (field, rawText, body) => {
-    expect(decode(body).errors).toMatchObject([{ field, rawText }]);
+    expect(decodeText(body).errors).toMatchObject([{ field, rawText }]);
   });
 });
 
@@ -82,7 +82,7 @@ describe('a taxiway or apron FICON', () => {
   });
 
   it('describes the area and its condition', () => {
-    expect(decode('TWY ALL FICON PATCHY ICE BA POOR')).toMatchObject({
+    expect(decodeText('TWY ALL FICON PATCHY ICE BA POOR')).toMatchObject({
       movementArea: 'All taxiways',
       remarks: [{ text: 'Patchy ice' }, { text: 'Braking action poor' }],
     });

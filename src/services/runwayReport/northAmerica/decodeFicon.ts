@@ -3,7 +3,7 @@ import { collectErrors } from '../fields';
 import { joinLines } from '../normalizeText';
 import { parseNotamEnvelope } from '../notamEnvelope';
 import { decodeRemarks } from '../remarks/decodeRemarks';
-import { capitalize, expandFreeText } from '../remarks/expandFreeText';
+import { capitalizeText, expandFreeText } from '../remarks/expandFreeText';
 import { createValidity, parseFullTime } from '../reportTime';
 import type { FiconReport, FiconRunway, FieldError, Message, Remark, Validity } from '../runwayReportTypes';
 import { FICON_TIMES, LOCATION_PATTERN } from './ficonBoundaries';
@@ -72,7 +72,7 @@ export function decodeFicon({ header, body, rawText }: Message): FiconReport {
     replacedSerialNumber: envelope.replacedSerialNumber,
     status: /\bCANCELL?ED$/.test(text) ? 'cancellation' : envelope.status,
     ...validity,
-    movementArea: designator ? null : capitalize(expandFreeText(subject)),
+    movementArea: designator ? null : capitalizeText(expandFreeText(subject)),
     runways,
     remarks: [
       ...(designator ? [] : decodeClauses(description.replace(CONDITION_END, '.$&'))),

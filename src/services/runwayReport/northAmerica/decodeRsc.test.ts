@@ -8,7 +8,7 @@ const decode = (itemE: string) =>
 
 describe('an RSC', () => {
   it('keeps each direction in its reported order', () => {
-    const { runways } = decode(
+    const { runways } = decodeText(
       `RSC 07 6/5/1 DRY, 50 PCT FROST, 80 PCT ICE. ${VALIDITY}\nRSC 25 1/5/6 80 PCT ICE, 50 PCT FROST, DRY. ${VALIDITY}`,
     );
 
@@ -19,7 +19,7 @@ describe('an RSC', () => {
   });
 
   it('has no thirds for a full-length report', () => {
-    expect(decode(`RSC 04/22 90 PCT 1 1/2IN DRY SNOW ON TOP OF ICE. ${VALIDITY}`).runways).toMatchObject([
+    expect(decodeText(`RSC 04/22 90 PCT 1 1/2IN DRY SNOW ON TOP OF ICE. ${VALIDITY}`).runways).toMatchObject([
       {
         thirds: [],
         fullLengthLayers: [{ coveragePercent: 90, depthInches: 1.5, surface: 'DRY SNOW ON TOP OF ICE' }],
@@ -28,19 +28,19 @@ describe('an RSC', () => {
   });
 
   it('reads the cleared width', () => {
-    expect(decode(`RSC 04/22 DRY. 120FT WIDTH. ${VALIDITY}`).runways).toMatchObject([
+    expect(decodeText(`RSC 04/22 DRY. 120FT WIDTH. ${VALIDITY}`).runways).toMatchObject([
       { widthFeet: 120, remarks: [] },
     ]);
   });
 
   it('reads a validity that wraps before its dash', () => {
-    expect(decode('RSC 04/22 DRY. VALID JAN 09 0400\n- JAN 10 0400.').expiresAt).toBe(
+    expect(decodeText('RSC 04/22 DRY. VALID JAN 09 0400\n- JAN 10 0400.').expiresAt).toBe(
       Date.parse('2027-01-10T04:00Z'),
     );
   });
 
   it('reads a validity across New Year', () => {
-    expect(decode('RSC 04/22 DRY. VALID DEC 31 2200 - JAN 01 0600.')).toMatchObject({
+    expect(decodeText('RSC 04/22 DRY. VALID DEC 31 2200 - JAN 01 0600.')).toMatchObject({
       observedAt: Date.parse('2026-12-31T22:00Z'),
       expiresAt: Date.parse('2027-01-01T06:00Z'),
     });
@@ -53,7 +53,7 @@ describe('an RSC', () => {
     ],
     ['NR/NR/NR', 'Friction index (CRFI) not reported'],
   ])('attaches CRFI %j to its runway', (reading, text) => {
-    const { runways } = decode(
+    const { runways } = decodeText(
       `RSC 07 6/6/6 DRY, DRY, DRY. ${VALIDITY}\nADDN NON-GRF/TALPA INFO:\nCRFI 07 ${reading}.`,
     );
 
@@ -62,7 +62,7 @@ describe('an RSC', () => {
 
   it('keeps taxiway remarks apart from the runways', () => {
     expect(
-      decode(`RSC 04/22 DRY. ${VALIDITY}\nADDN NON-GRF/TALPA INFO:\nRMK: TWY ECHO, 202701090350, ICE.`),
+      decodeText(`RSC 04/22 DRY. ${VALIDITY}\nADDN NON-GRF/TALPA INFO:\nRMK: TWY ECHO, 202701090350, ICE.`),
     ).toMatchObject({
       runways: [{ remarks: [] }],
       remarks: [{ text: 'Taxiway Echo, 9 Jan 03:50 UTC, ice' }],
@@ -75,6 +75,6 @@ describe('an RSC', () => {
     ['validity', 'RSC 04/22 DRY. VALID JAN 39 0400 - JAN 09 1200.'],
     ['crfi', `RSC 04/22 DRY. ${VALIDITY} CRFI 04/22 -9C 35.`],
   ])('flags malformed %s', (field, itemE) => {
-    expect(decode(itemE).errors).toMatchObject([{ field }]);
+    expect(decodeText(itemE).errors).toMatchObject([{ field }]);
   });
 });

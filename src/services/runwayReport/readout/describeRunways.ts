@@ -1,6 +1,6 @@
 import { BRAKING_ACTION_LABELS, type ConditionCode } from '../brakingAction';
 import { getOppositeDesignator } from '../designator';
-import { capitalize, expandFreeText } from '../remarks/expandFreeText';
+import { capitalizeText, expandFreeText } from '../remarks/expandFreeText';
 import { isNotice } from '../remarks/runwayNotices';
 import type {
   FieldError,
@@ -87,7 +87,7 @@ function createReadout(
 function describeSnowtamRunway(runway: SnowtamRunway): RunwayReadout {
   const sections = runway.thirds.map(({ conditionCode, coveragePercent, depthMm, surfaceCondition }) => {
     const isContaminated = surfaceCondition !== null && surfaceCondition !== 'DRY';
-    const name = capitalize(surfaceCondition?.toLowerCase() ?? `surface ${describeAbsence(runway, 'G')}`);
+    const name = capitalizeText(surfaceCondition?.toLowerCase() ?? `surface ${describeAbsence(runway, 'G')}`);
     const details = joinDetails(
       coveragePercent === null
         ? isContaminated && `coverage ${describeAbsence(runway, 'E')}`
@@ -119,7 +119,7 @@ function describeLegacyRunway(runway: LegacyRunway): RunwayReadout {
       assessment: `Friction ${friction ?? describeAbsence(runway, 'H')}`,
       contaminants: [
         {
-          name: capitalize(deposits?.join(' over ') ?? `deposit ${describeAbsence(runway, 'F')}`),
+          name: capitalizeText(deposits?.join(' over ') ?? `deposit ${describeAbsence(runway, 'F')}`),
           details: depthMm === null ? '' : `${depthMm} mm`,
         },
       ],
@@ -137,7 +137,7 @@ function formatInches(inches: number): string {
 function describeLayers(layers: Layer[]): RunwaySection['contaminants'] {
   if (layers.length === 0) return [{ name: 'Surface unreadable', details: '' }];
   return layers.map(({ surface, coveragePercent, isPatchy, depthInches }) => ({
-    name: capitalize(expandFreeText(surface)),
+    name: capitalizeText(expandFreeText(surface)),
     details: joinDetails(
       coveragePercent !== null && `${coveragePercent}%`,
       isPatchy && 'patchy',

@@ -7,7 +7,7 @@ const NOW = new Date('2027-01-09T05:30:00Z');
 const WET = '01L 5/5/5 100/100/100 NR/NR/NR WET/WET/WET';
 
 const decode = (text: string) => decodeRunwayReports(text, NOW);
-const describeFirstRunway = (text: string) => describeRunways(decode(text).reports[0])[0];
+const describeFirstRunway = (text: string) => describeRunways(decodeText(text).reports[0])[0];
 
 describe('describeRunways', () => {
   it('distinguishes an unreadable depth from one that is not reported', () => {
@@ -44,14 +44,14 @@ describe('the age of a report', () => {
 
 describe('findSupersededReports', () => {
   it('finds the earlier SNOWTAM of the same aerodrome', () => {
-    const { reports } = decode(`ENGM 01090455 ${WET} ENGM 01090300 ${WET} ENBR 01090200 ${WET}`);
+    const { reports } = decodeText(`ENGM 01090455 ${WET} ENGM 01090300 ${WET} ENBR 01090200 ${WET}`);
 
     expect([...findSupersededReports(reports)]).toEqual([reports[1]]);
   });
 
   it('finds a FICON that a later NOTAM cancels', () => {
     const items = 'A) KBTV B) 2701090410 E) RWY 15 FICON 10 PCT ICE OBS AT 2701090410.';
-    const { reports } = decode(`A0044/27 NOTAMN ${items}\nA0045/27 NOTAMC A0044/27 ${items}`);
+    const { reports } = decodeText(`A0044/27 NOTAMN ${items}\nA0045/27 NOTAMC A0044/27 ${items}`);
 
     expect([...findSupersededReports(reports)]).toEqual([reports[0]]);
   });
@@ -62,7 +62,7 @@ describe('formatShareText', () => {
     const message =
       'SNOWTAM 0149 ENGM 01090455 01L 6/5/2 NR/100/50 NR/03/12 DRY/WET SNOW/SLUSH 35 TWY B POOR.';
 
-    expect(formatShareText(decode(message), NOW.getTime()).split('\n')).toEqual([
+    expect(formatShareText(decodeText(message), NOW.getTime()).split('\n')).toEqual([
       'ENGM · SNOWTAM 0149',
       '',
       'Runway 01L',
@@ -80,7 +80,7 @@ describe('formatShareText', () => {
   });
 
   it('marks an expired runway', () => {
-    expect(formatShareText(decode(`ENGM 01081200 ${WET}`), NOW.getTime())).toContain(
+    expect(formatShareText(decodeText(`ENGM 01081200 ${WET}`), NOW.getTime())).toContain(
       'EXPIRED 8 Jan 20:00 UTC',
     );
   });

@@ -53,13 +53,13 @@ describe('attachNotices', () => {
     );
 
   it('attaches a notice for the opposite direction to the same runway', () => {
-    expect(attach('RWY 22L NOT IN USE')).toMatchObject({
+    expect(attachRemarkText('RWY 22L NOT IN USE')).toMatchObject({
       runways: [{ remarks: [] }, { remarks: [{ kind: 'closed' }] }],
       remarks: [],
     });
   });
 
   it('keeps a notice for an unreported runway among the remarks', () => {
-    expect(attach('RWY 15 CLOSED').remarks).toMatchObject([{ kind: 'closed' }]);
+    expect(attachRemarkText('RWY 15 CLOSED').remarks).toMatchObject([{ kind: 'closed' }]);
   });
 });

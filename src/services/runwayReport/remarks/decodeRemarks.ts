@@ -1,6 +1,6 @@
 import { joinLines } from '../normalizeText';
 import type { Remark, RemarkKind } from '../runwayReportTypes';
-import { capitalize, expandFreeText } from './expandFreeText';
+import { capitalizeText, expandFreeText } from './expandFreeText';
 import { rewriteKnownPhrases } from './knownPhrases';
 
 const RUNWAY = String.raw`(?:RWYS?|RUNWAY) ?\d\d[LCR]?(?:[/-]\d\d[LCR]?)?`;
@@ -40,7 +40,7 @@ const SENTENCE_SEPARATOR = /\.(?!\d)| \/ |\b(?:REMARKS?|RMK) ?[/:]/;
 function decodeSentence(rawText: string): Remark {
   return {
     kind: KIND_PATTERNS.find(([, pattern]) => pattern.test(rawText))?.[0] ?? 'freeText',
-    text: capitalize(expandFreeText(rewriteKnownPhrases(rawText))),
+    text: capitalizeText(expandFreeText(rewriteKnownPhrases(rawText))),
     rawText,
   };
 }

@@ -7,14 +7,14 @@ const NAMED_TIME = new RegExp(String.raw`\b(${MONTH_PATTERN}) (\d\d) (\d\d)(\d\d
 const TAXIWAY_NAMES_OR_WORD =
   /\b(TWYS?|TAXIWAYS?)( (?!AT|IN|IS|NO|O[FNR]|TO)[A-Z]{1,2}\d{0,2}(?:(?:, ?|\/)[A-Z]{1,2}\d{0,2}\b){0,60})\b|\b[A-Z]+\b/g;
 
-export function capitalize(text: string): string {
+export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 function expandWord(word: string): string {
   const expansion = ABBREVIATIONS[word];
   if (expansion) return expansion;
-  if (PROPER_NOUNS.has(word)) return capitalize(word.toLowerCase());
+  if (PROPER_NOUNS.has(word)) return capitalizeText(word.toLowerCase());
   const keepsCase = word.length <= 2 ? !SHORT_WORDS.has(word) : ACRONYMS.has(word);
   return keepsCase ? word : word.toLowerCase();
 }
@@ -29,7 +29,7 @@ function expandNumbers(text: string): string {
     .replace(
       NAMED_TIME,
       (_, month: string, day: string, hours: string, minutes: string) =>
-        `${Number(day)} ${capitalize(month.toLowerCase())} ${hours}:${minutes} UTC`,
+        `${Number(day)} ${capitalizeText(month.toLowerCase())} ${hours}:${minutes} UTC`,
     )
     .replace(/(\d) ?(?:PCT|PRCT|PER ?CENT)\b/g, '$1%')
     .replace(

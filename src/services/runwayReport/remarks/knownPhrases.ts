@@ -1,5 +1,5 @@
 import { formatReportTime, parseFullTime } from '../reportTime';
-import { capitalize } from './expandFreeText';
+import { capitalizeText } from './expandFreeText';
 
 const SIDES: Record<string, string> = { L: 'left', R: 'right', LR: 'left and right' };
 
@@ -72,7 +72,7 @@ const REWRITES: Rewrite[] = [
 /** Returns ' A, B, North' for ' A/B/NORTH'. Longer text is not a plain list of names, and is unchanged. */
 function formatNames(names: string): string {
   if (names.trim().includes(' ')) return names;
-  return names.replace(/\//g, ', ').replace(/\b[A-Z]{4,}\b/g, (name) => capitalize(name.toLowerCase()));
+  return names.replace(/\//g, ', ').replace(/\b[A-Z]{4,}\b/g, (name) => capitalizeText(name.toLowerCase()));
 }
 
 /** Rewrites the fixed phrases of situational awareness items, whose meaning is more than their words. */

@@ -7,7 +7,7 @@ const decode = (items: string) =>
 
 describe('a SNOWTAM in the old format', () => {
   it('decodes deposits, depth and friction without a condition code', () => {
-    const report = decode('F) 5/47/NIL G) 04/10/XX H) 5/2/9');
+    const report = decodeText('F) 5/47/NIL G) 04/10/XX H) 5/2/9');
 
     expect(report.format).toBe('legacySnowtam');
     expect(report.runways[0].thirds).toEqual([
@@ -18,7 +18,7 @@ describe('a SNOWTAM in the old format', () => {
   });
 
   it('reads two digits in item H as a measured coefficient', () => {
-    expect(decode('F) 7/7/7 H) 31/28/25 SKH').runways[0].thirds).toMatchObject([
+    expect(decodeText('F) 7/7/7 H) 31/28/25 SKH').runways[0].thirds).toMatchObject([
       { friction: '0.31' },
       { friction: '0.28' },
       { friction: '0.25 SKH' },
@@ -26,7 +26,7 @@ describe('a SNOWTAM in the old format', () => {
   });
 
   it('applies item B to a second runway that has no time of its own', () => {
-    expect(decode('F) 2/2/2 C) 13 F) 2/2/2').runways[1]).toMatchObject({
+    expect(decodeText('F) 2/2/2 C) 13 F) 2/2/2').runways[1]).toMatchObject({
       designator: '13',
       observedAt: Date.parse('2027-01-09T04:00Z'),
       expiresAt: Date.parse('2027-01-10T04:00Z'),
@@ -34,19 +34,19 @@ describe('a SNOWTAM in the old format', () => {
   });
 
   it('treats item letters inside item T as a remark', () => {
-    const report = decode('F) 2/2/2 T) APN F)48 H)1');
+    const report = decodeText('F) 2/2/2 T) APN F)48 H)1');
 
     expect(report.runways[0].thirds[0]).toMatchObject({ deposits: ['wet'], friction: null });
     expect(report.remarks).toMatchObject([{ text: 'Apron dry snow over compacted snow, friction poor' }]);
   });
 
   it('describes the cleared length as a shortened runway', () => {
-    expect(decode('D) 1600 F) 4/4/4').runways[0].remarks).toMatchObject([
+    expect(decodeText('D) 1600 F) 4/4/4').runways[0].remarks).toMatchObject([
       { kind: 'shortened', text: 'Cleared length in metres: 1600' },
     ]);
   });
 
   it('flags a malformed item F', () => {
-    expect(decode('F) 4/4 H) 3/3/3').errors).toMatchObject([{ field: 'F', rawText: '4/4' }]);
+    expect(decodeText('F) 4/4 H) 3/3/3').errors).toMatchObject([{ field: 'F', rawText: '4/4' }]);
   });
 });

@@ -24,14 +24,14 @@ const RUNWAY = {
   ],
 };
 
-function decode(text: string) {
+function decodeText(text: string) {
   const { reports } = decodeRunwayReports(text, NOW);
   expect(reports.map(({ format }) => format)).toEqual(['snowtam']);
   return reports[0] as SnowtamReport;
 }
 
 const decodeWith = (items: Partial<typeof ITEMS>) =>
-  decode(`SNOWTAM 0149 ${Object.values({ ...ITEMS, ...items }).join(' ')}`);
+  decodeText(`SNOWTAM 0149 ${Object.values({ ...ITEMS, ...items }).join(' ')}`);
 const listValues = (report: SnowtamReport, key: keyof (typeof RUNWAY.thirds)[0]) =>
   report.runways[0].thirds.map((third) => third[key]);
 
@@ -66,11 +66,11 @@ describe('a well-formed SNOWTAM', () => {
     ],
     ['with a page break in item G', `ENGM\n${RUNWAY_LINE.replace(' ON TOP', '\fPage 3 of 9\nON TOP')}`],
   ])('decodes %s', (_, text) => {
-    expect(decode(text)).toMatchObject({ aerodrome: 'ENGM', runways: [RUNWAY], remarks: [], errors: [] });
+    expect(decodeText(text)).toMatchObject({ aerodrome: 'ENGM', runways: [RUNWAY], remarks: [], errors: [] });
   });
 
   it('gives each runway its own eight hours of validity', () => {
-    const { runways } = decode(`ENGM ${RUNWAY_LINE} 01082010 01R 6/6/6 NR/NR/NR NR/NR/NR DRY/DRY/DRY`);
+    const { runways } = decodeText(`ENGM ${RUNWAY_LINE} 01082010 01R 6/6/6 NR/NR/NR NR/NR/NR DRY/DRY/DRY`);
 
     expect(runways.map(({ expiresAt }) => expiresAt)).toEqual([
       Date.parse('2027-01-09T12:55Z'),
@@ -79,21 +79,21 @@ describe('a well-formed SNOWTAM', () => {
   });
 
   it('takes the year from the surrounding NOTAM', () => {
-    const { observedAt } = decode(`A)ENGM B)2501090500 C)2501091255 E)SNOWTAM ${RUNWAY_LINE}`);
+    const { observedAt } = decodeText(`A)ENGM B)2501090500 C)2501091255 E)SNOWTAM ${RUNWAY_LINE}`);
 
     expect(observedAt).toBe(Date.parse('2025-01-09T04:55Z'));
   });
 
   it.each(['ENGM', 'TAXI WITH CARE'])('stays one report with %j between its runway lines', (text) => {
-    expect(decode(`(SNOWTAM 0149 ENGM ${RUNWAY_LINE}\n${text}\n${RUNWAY_LINE})`).runways).toHaveLength(2);
+    expect(decodeText(`(SNOWTAM 0149 ENGM ${RUNWAY_LINE}\n${text}\n${RUNWAY_LINE})`).runways).toHaveLength(2);
   });
 
   it('marks a correction', () => {
-    expect(decode(`COR\nENGM\n${RUNWAY_LINE}`).status).toBe('correction');
+    expect(decodeText(`COR\nENGM\n${RUNWAY_LINE}`).status).toBe('correction');
   });
 
   it('does not read a time or codes inside a remark as a runway line', () => {
-    const report = decode(
+    const report = decodeText(
       `ENGM ${RUNWAY_LINE} REMARK/ RWY 01L NEXT PLANNED ASSESSMENT 01090900 UTC / RWY 01L TAKEOFF SIGNIFICANT CONTAMINANT THIN RWYCC 5/5/5.`,
     );
 
@@ -208,13 +208,13 @@ describe('a malformed item', () => {
   });
 
   it('flags a malformed aerodrome between two runway lines', () => {
-    expect(decode(`ENGM ${RUNWAY_LINE}\nEN8R\n${RUNWAY_LINE}`).errors).toEqual([
+    expect(decodeText(`ENGM ${RUNWAY_LINE}\nEN8R\n${RUNWAY_LINE}`).errors).toEqual([
       { field: 'A', rawText: 'EN8R' },
     ]);
   });
 
   it('flags an item A that contradicts the heading', () => {
-    const { errors } = decode(`SWEN0149 ENBR 01090455 (SNOWTAM 0149 ENGM ${RUNWAY_LINE})`);
+    const { errors } = decodeText(`SWEN0149 ENBR 01090455 (SNOWTAM 0149 ENGM ${RUNWAY_LINE})`);
 
     expect(errors).toEqual([{ field: 'A', rawText: 'ENGM' }]);
   });
