@@ -10,7 +10,7 @@ export async function runWithPreview(
 ): Promise<void> {
   const vite = await import('vite');
   await vite.build(VITE_OPTIONS);
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch({ executablePath: findChromium(), args: ['--disable-gpu'] });
   const server = await vite.preview({ ...VITE_OPTIONS, preview: { host: '127.0.0.1', port: 0 } });
   try {
     await task(browser, String(server.resolvedUrls?.local[0]));

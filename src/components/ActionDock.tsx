@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CONTENT_STYLES } from '../../components/theme/contentStyles';
-import { createStylesHook } from '../../components/theme/useTheme';
+import { CONTENT_STYLES } from './theme/contentStyles';
+import { createStylesHook } from './theme/useTheme';
 
-/** The buttons below the scrolling content of one pane. */
+/** The buttons below the scrolling content of a screen or pane. */
 export function ActionDock({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ActionDock } from './ActionDock';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
-import { CONTENT_STYLES } from './theme/contentStyles';
 import { createStylesHook } from './theme/useTheme';
 
 interface ScreenProps extends ScreenHeaderProps {
@@ -27,7 +27,7 @@ export function Screen({ children, footer, ...headerProps }: ScreenProps): React
     >
       <ScreenHeader {...headerProps} />
       <View style={styles.body}>{children}</View>
-      {footer ? <View style={CONTENT_STYLES.footer}>{footer}</View> : null}
+      {footer ? <ActionDock>{footer}</ActionDock> : null}
     </KeyboardAvoidingView>
   );
 }

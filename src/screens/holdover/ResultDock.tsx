@@ -35,38 +35,38 @@ const MISSING_INPUT_ICONS: Record<MissingInput, IconName> = {
   fluid: 'spray',
 };
 
+const SubscribeButton = memo(function SubscribeButton(): ReactElement {
+  const navigation = useRootNavigation();
+  return <Button label="Subscribe" onPress={() => navigation.navigate('Subscription')} />;
+});
+
+interface NextInputPromptProps {
+  missingInput: MissingInput;
+  isUnlocked: boolean;
+}
+
 const NextInputPrompt = memo(function NextInputPrompt({
   missingInput,
-}: {
-  missingInput: MissingInput;
-}): ReactElement {
+  isUnlocked,
+}: NextInputPromptProps): ReactElement {
   const styles = useStyles();
   return (
-    <View accessible style={styles.prompt}>
-      <View style={styles.promptIcon}>
-        <Icon name={MISSING_INPUT_ICONS[missingInput]} size={24} color="primary" />
-      </View>
-      <View style={styles.flexible}>
+    <View style={styles.prompt}>
+      {isUnlocked && (
+        <View style={styles.promptIcon}>
+          <Icon name={MISSING_INPUT_ICONS[missingInput]} size={24} color="primary" />
+        </View>
+      )}
+      <View accessible style={styles.flexible}>
         <AppText variant="label" color="textSecondary">
-          For your holdover time
+          {isUnlocked ? 'For your holdover time' : 'Times are hidden'}
         </AppText>
         <AppText variant="heading" color="primary">
           {MISSING_INPUT_PROMPTS[missingInput]}
         </AppText>
       </View>
+      {!isUnlocked && <SubscribeButton />}
     </View>
-  );
-});
-
-const ResultAction = memo(function ResultAction({ isUnlocked }: { isUnlocked: boolean }): ReactElement {
-  const navigation = useRootNavigation();
-  if (isUnlocked) return <StartTimerButton />;
-  return (
-    <Button
-      label="Subscribe"
-      icon="lock-open-variant-outline"
-      onPress={() => navigation.navigate('Subscription')}
-    />
   );
 });
 
@@ -112,7 +112,8 @@ function DockedResult(): ReactElement {
   const dataset = useAppSelector(selectCalculatorDataset);
   const calculation = useAppSelector(selectCalculation);
   const isUnlocked = useIsSeasonUnlocked(dataset.edition.season);
-  if (calculation.kind === 'incomplete') return <NextInputPrompt missingInput={calculation.missingInput} />;
+  if (calculation.kind === 'incomplete')
+    return <NextInputPrompt missingInput={calculation.missingInput} isUnlocked={isUnlocked} />;
 
   const { query } = calculation;
   const fluid = formatFluid(query, getBrandName(dataset, query.fluidId));
@@ -121,7 +122,7 @@ function DockedResult(): ReactElement {
       <ResultSummary
         calculation={calculation}
         isUnlocked={isUnlocked}
-        action={<ResultAction isUnlocked={isUnlocked} />}
+        action={isUnlocked ? <StartTimerButton /> : <SubscribeButton />}
       />
       <AssumptionsRow assumptions={`${fluid} · ${FLAP_LABELS[query.flaps].toLowerCase()}`} />
     </View>
@@ -145,6 +146,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   promptIcon: { padding: SPACING.md, borderRadius: RADIUS.pill, backgroundColor: colors.primaryContainer },
   assumptions: {
+    paddingVertical: SPACING.xs,
     gap: SPACING.xs,
     flexDirection: 'row',
     alignItems: 'center',

@@ -19,11 +19,20 @@ interface ResultFigureProps {
   isUnlocked: boolean;
 }
 
+const MAX_INLINE_SOURCE_LENGTH = 'Table 20, p. 33'.length;
+
 /** A standard time is labelled only where a degree-specific one could be expected. */
 function getKindLabel(result: TimedResult, isDegreeSpecificAllowed: boolean): string | null {
   if (result.kind === 'allowance') return 'Allowance time';
   if (result.isDegreeSpecific) return 'Degree-specific';
   return isDegreeSpecificAllowed ? 'Standard table' : null;
+}
+
+/** A long source gets a line of its own, because it would otherwise break at the hyphen of "A-28". */
+function formatCaption(result: TimedResult, authority: Authority): string {
+  const source = formatTableSource(result.source, authority);
+  const separator = source.length > MAX_INLINE_SOURCE_LENGTH ? '\n' : ' · ';
+  return formatMinuteRange(getMinuteRange(result)) + separator + source;
 }
 
 export function ResultFigure({
@@ -34,9 +43,7 @@ export function ResultFigure({
 }: ResultFigureProps): ReactElement {
   const range = getMinuteRange(result);
   const kindLabel = getKindLabel(result, isDegreeSpecificAllowed);
-  const caption = isUnlocked
-    ? `${formatMinuteRange(range)} · ${formatTableSource(result.source, authority)}`
-    : 'Subscription needed';
+  const caption = isUnlocked ? formatCaption(result, authority) : 'Subscription needed';
 
   return (
     <View accessible aria-label={`${kindLabel ?? 'Holdover time'}, ${caption}`} style={styles.figure}>
@@ -57,5 +64,5 @@ export function ResultFigure({
 
 const styles = StyleSheet.create({
   // `flexBasis` is the width of the widest range, so the button wraps before the figure does.
-  figure: { flexGrow: 100, flexBasis: 176 },
+  figure: { flexGrow: 100, flexBasis: 168 },
 });

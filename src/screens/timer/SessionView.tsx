@@ -6,7 +6,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { SPACING } from '../../components/theme/tokens';
 import { useLayout } from '../../components/useLayout';
 import type { Session } from '../../services/timer/session';
-import { ActionDock } from './ActionDock';
+import { ActionDock } from '../../components/ActionDock';
 import { SessionDetails } from './SessionDetails';
 import { SessionGuidance } from './SessionGuidance';
 import { SessionNotices } from './SessionNotices';

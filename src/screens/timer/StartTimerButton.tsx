@@ -1,9 +1,17 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
+import { useLayout } from '../../components/useLayout';
 import { useRootNavigation } from '../navigation/routes';
 
-export function StartTimerButton(): ReactElement {
+export const StartTimerButton = memo(function StartTimerButton(): ReactElement {
   const navigation = useRootNavigation();
-  return <Button label="Start timer" icon="play" onPress={() => navigation.navigate('StartTimerSheet')} />;
-}
+  const { hasLargeText } = useLayout();
+  return (
+    <Button
+      label="Start timer"
+      icon={hasLargeText ? undefined : 'play'}
+      onPress={() => navigation.navigate('StartTimerSheet')}
+    />
+  );
+});

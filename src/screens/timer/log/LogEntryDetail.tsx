@@ -11,7 +11,7 @@ import { buildReport } from '../../../services/timer/report/buildReport';
 import type { Session } from '../../../services/timer/session';
 import { enqueueLogEntry } from '../../../services/timer/timerSlice';
 import { OutdatedSeasonBanner } from '../../shared/OutdatedSeasonBanner';
-import { ActionDock } from '../ActionDock';
+import { ActionDock } from '../../../components/ActionDock';
 import { ButtonRow } from '../ButtonRow';
 import { ReportDetailsRow } from '../report/ReportDetailsRow';
 import { useReportActions } from '../report/useReportActions';

@@ -19,7 +19,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { OutdatedSeasonBanner } from '../../shared/OutdatedSeasonBanner';
 import { useDiscardGuard } from '../../shared/useDiscardGuard';
-import { ActionDock } from '../ActionDock';
+import { ActionDock } from '../../../components/ActionDock';
 import { WeatherChangeOutcome } from './WeatherChangeOutcome';
 import { WeatherHistory } from './WeatherHistory';
 
