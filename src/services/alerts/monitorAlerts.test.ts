@@ -83,14 +83,16 @@ describe('reconciliation', () => {
     expect(listPendingAlerts(services)).toEqual(EXPECTED_ALERTS.slice(1));
   });
 
-  it('removes the alerts of an unreadable session at launch', async () => {
+  it('keeps the alerts of an unreadable session, also on return to the foreground', async () => {
     const { services, stopApp } = await launchRunningStore();
     stopApp();
     services.storage.textsByKey.timer = services.storage.textsByKey.timer.slice(0, 100);
 
     await launchStore(services);
+    services.lifecycle.returnToForeground();
+    await flushPromises();
 
-    expect(listPendingAlerts(services)).toEqual([]);
+    expect(listPendingAlerts(services)).toEqual(EXPECTED_ALERTS);
   });
 });
 

@@ -28,6 +28,8 @@ export function monitorAlerts(store: AppStore, services: Services): () => void {
   async function requestReconciliation(): Promise<void> {
     isRequested = true;
     if (isReconciling || isStopped) return;
+    // The alerts of an unreadable session stay scheduled, because a missed alert is worse than a stray one.
+    if (store.getState().timer.hasUnreadableSession) return;
 
     isReconciling = true;
     clearTimeout(retryTimeoutId);
@@ -53,6 +55,7 @@ export function monitorAlerts(store: AppStore, services: Services): () => void {
 
   function handleStateChange(): void {
     const state = store.getState();
+    if (state.timer.hasUnreadableSession) return;
     const session = selectRunningSession(state);
     if (session) requestPermissionOnce(session.id);
 

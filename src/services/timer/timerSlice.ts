@@ -1,8 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { markRecordUnreadable } from '../storage/storageSlice';
 import type { StoredRecord } from '../storage/storedRecord';
 import { listLookups, sessionSchema, type ReportDetails, type Session, type SessionLookup } from './session';
+
+const TIMER_KEY = 'timer';
 
 const timerStateSchema = z.object({
   session: sessionSchema.nullable(),
@@ -13,10 +16,17 @@ const timerStateSchema = z.object({
   logQueue: z.array(sessionSchema),
   /** A time that the device clock has reached. An earlier time at launch means that the clock was set back. */
   checkpointAt: z.number().nullable(),
+  /** True from a failed load of this record until the next session starts. Scheduled alerts are then kept. */
+  hasUnreadableSession: z.boolean(),
 });
 type TimerState = z.infer<typeof timerStateSchema>;
 
-const initialState: TimerState = { session: null, logQueue: [], checkpointAt: null };
+const initialState: TimerState = {
+  session: null,
+  logQueue: [],
+  checkpointAt: null,
+  hasUnreadableSession: false,
+};
 
 function removeFromLogQueue(state: TimerState, sessionId: string): void {
   state.logQueue = state.logQueue.filter(({ id }) => id !== sessionId);
@@ -37,6 +47,7 @@ export const timerSlice = createSlice({
       endRunningSession(state, session.createdAt);
       state.session = session;
       state.checkpointAt = session.createdAt;
+      state.hasUnreadableSession = false;
     },
     stopSession(state, { payload: nowMs }: PayloadAction<number>) {
       endRunningSession(state, nowMs);
@@ -77,6 +88,10 @@ export const timerSlice = createSlice({
       removeFromLogQueue(state, sessionId);
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(markRecordUnreadable, (state, { payload }) => {
+      if (payload.key === TIMER_KEY) state.hasUnreadableSession = true;
+    }),
 });
 
 export const {
@@ -93,7 +108,7 @@ export const {
 } = timerSlice.actions;
 
 export const timerRecord: StoredRecord<TimerState> = {
-  key: 'timer',
+  key: TIMER_KEY,
   label: 'timer',
   schema: timerStateSchema,
   selectData: (state) => state.timer,
