@@ -1,36 +1,33 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SPACING } from '../../components/theme/tokens';
 import { formatSeason } from '../../services/dataset/edition';
-import { useAppSelector, useServices } from '../../services/store/hooks';
-import { selectIsTimerRunning } from '../../services/timer/timerSelectors';
+import { useAppSelector } from '../../services/store/hooks';
 import { useRootNavigation } from '../navigation/routes';
-import { useIsScreenVisible } from '../navigation/useIsScreenVisible';
 import { useOpenTab } from '../navigation/useOpenTab';
 import { AlertProblemBanner } from './AlertProblemBanner';
 import { SessionView } from './SessionView';
-
-function useKeepAwake(): void {
-  const { keepAwake } = useServices();
-  const isVisible = useIsScreenVisible();
-  const isRunning = useAppSelector(selectIsTimerRunning);
-  useEffect(() => {
-    if (!isVisible || !isRunning) return undefined;
-    keepAwake.activate();
-    return () => keepAwake.deactivate();
-  }, [keepAwake, isVisible, isRunning]);
-}
+import { useKeepAwake } from './useKeepAwake';
 
 function NoTimer(): ReactElement {
   const openTab = useOpenTab();
+  const hasUnreadableSession = useAppSelector((state) => state.timer.hasUnreadableSession);
   return (
     <ScrollContent>
       <AlertProblemBanner hasUpcomingAlerts={false} />
+      {hasUnreadableSession && (
+        <Banner
+          tone="warning"
+          title="The last timer could not be read"
+          message="Any alerts it had set stay on until you start a new timer."
+        />
+      )}
       <EmptyState
         icon="timer-outline"
         title="No timer running"

@@ -13,6 +13,7 @@ import { useAppDispatch, useAppSelector } from '../../../services/store/hooks';
 import { selectLogEntries } from '../../../services/timer/log/logSlice';
 import { loadLog } from '../../../services/timer/log/logThunks';
 import { useRootNavigation, type RootScreenProps } from '../../navigation/routes';
+import { StorageNotices } from '../../navigation/StorageNotices';
 import { LogEntryDetail } from './LogEntryDetail';
 import { LogRow } from './LogRow';
 
@@ -70,6 +71,7 @@ export function TimerLogScreen({ navigation }: RootScreenProps<'TimerLog'>): Rea
 
   return (
     <Screen title="Log" onBack={navigation.goBack}>
+      <StorageNotices />
       {status === 'loaded' && <LogEntries />}
       {status === 'loading' && <ActivityIndicator aria-label="Opening the log" style={styles.spinner} />}
       {status === 'failed' && (
