@@ -15,8 +15,8 @@ beforeEach(() => jest.useFakeTimers());
 it('keeps a fast write behind a slow one', async () => {
   const { storage, writtenValues } = createDelayedStorage([100, 1]);
 
-  storage.setItem('key', 'older');
-  storage.setItem('key', 'newer');
+  storage.enqueueWrite(({ setItem }) => setItem('key', 'older'));
+  storage.enqueueWrite(({ setItem }) => setItem('key', 'newer'));
   await jest.advanceTimersByTimeAsync(200);
 
   expect(writtenValues).toEqual(['older', 'newer']);
@@ -25,7 +25,7 @@ it('keeps a fast write behind a slow one', async () => {
 it('rejects a write that exceeds the timeout', async () => {
   const { storage } = createDelayedStorage([2 * STORAGE_TIMEOUT_MS]);
 
-  const write = storage.setItem('key', 'value');
+  const write = storage.enqueueWrite(({ setItem }) => setItem('key', 'value'));
   jest.advanceTimersByTime(STORAGE_TIMEOUT_MS);
 
   await expect(write).rejects.toThrow('No response');

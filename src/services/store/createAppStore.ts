@@ -16,7 +16,7 @@ import { fluidsSlice } from '../fluids/fluidsSlice';
 import { decodeHistorySlice } from '../runwayReport/history/decodeHistorySlice';
 import type { Services } from '../Services';
 import { settingsSlice } from '../settings/settingsSlice';
-import { createOrderedStorage } from '../storage/createOrderedStorage';
+import { createOrderedStorage, type OrderedStorage } from '../storage/createOrderedStorage';
 import { storageSlice } from '../storage/storageSlice';
 import { logSlice } from '../timer/log/logSlice';
 import { timerSlice } from '../timer/timerSlice';
@@ -35,13 +35,15 @@ const rootReducer = combineSlices(
   timerSlice,
 );
 
+type ThunkServices = Omit<Services, 'storage'> & { storage: OrderedStorage };
+
 export type RootState = ReturnType<typeof rootReducer>;
-export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkServices, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkServices, UnknownAction>;
 
 export function createAppStore(services: Services): AppStore {
-  const extraArgument: Services = { ...services, storage: createOrderedStorage(services.storage) };
+  const extraArgument: ThunkServices = { ...services, storage: createOrderedStorage(services.storage) };
   return configureStore({
     reducer: rootReducer,
     // Both checks walk the whole state on each action, and the state can hold a dataset and long lists.
