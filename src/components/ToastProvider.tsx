@@ -36,7 +36,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
           key={toast.id}
           visible
           duration={TOAST_DURATION_MS}
-          action={toast.action}
+          action={toast.action && { ...toast.action, accessibilityLabel: toast.action.label }}
           // Snackbar calls onDismiss after the action, which may have shown the next toast.
           onDismiss={() => setToast((current) => (current === toast ? null : current))}
           wrapperStyle={styles.wrapper}

@@ -3,7 +3,7 @@ import { applyTimeout } from '../../services/async/applyTimeout';
 import { useServices } from '../../services/store/hooks';
 
 /** Includes the time that the user takes to answer the paste prompt of iOS. */
-const CLIPBOARD_TIMEOUT_MS = 20_000;
+export const CLIPBOARD_TIMEOUT_MS = 20_000;
 
 /** Returns `readClipboard`, which resolves to the text, or to null after a toast has said why there is none. */
 export function useReadClipboard(): () => Promise<string | null> {
