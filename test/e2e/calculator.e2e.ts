@@ -3,18 +3,18 @@ import { expect } from '@playwright/test';
 import { LIGHT_SNOW } from '../../dev/fakes/sampleRecords';
 import { openPreview, pressControl } from '../../scripts/preview/previewPage';
 import { test } from './fixtures';
+import { getResultCard, typeTemperature } from './pageActions';
 
 test('a snow result needs no scrolling on a phone', async ({ page }) => {
   await openPreview(page);
-  await pressControl(page, 'slider', 'Outside air temperature');
-  await page.keyboard.type('-3\n');
+  await typeTemperature(page, '-3');
 
   for (const name of [/^Snow$/, /^Night$/, /^Light,/]) {
     await expect(page.getByRole('radio', { name })).toBeInViewport({ ratio: 1 });
     await pressControl(page, 'radio', name);
   }
 
-  await expect(page.getByRole('region', { name: 'Result' }).getByText('0:55–1:50')).toBeInViewport({
+  await expect(getResultCard(page).getByText('0:55–1:50')).toBeInViewport({
     ratio: 1,
   });
 });
