@@ -8,6 +8,8 @@ const TRANSFORMED_PACKAGES = [
   'immer',
 ];
 
+const SETUP_FILES = ['<rootDir>/test/failOnConsoleOutput.ts'];
+
 function createPlatformProject(platform) {
   return {
     displayName: platform,
@@ -15,7 +17,9 @@ function createPlatformProject(platform) {
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['**/*.test.ts?(x)'],
+    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.'] : [],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: SETUP_FILES,
     transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
     transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
   };
@@ -27,6 +31,11 @@ module.exports = {
   projects: [
     createPlatformProject('ios'),
     createPlatformProject('android'),
-    { displayName: 'scripts', roots: ['<rootDir>/scripts'], testMatch: ['**/*.test.ts'] },
+    {
+      displayName: 'scripts',
+      roots: ['<rootDir>/scripts'],
+      testMatch: ['**/*.test.ts'],
+      setupFilesAfterEnv: SETUP_FILES,
+    },
   ],
 };
