@@ -26,3 +26,8 @@ export async function renderRunningTimer(options: TestAppOptions = {}) {
 export function advanceMinutes(services: FakeServices, minutes: number) {
   return advanceClock(services, minutes * MINUTE_MS);
 }
+
+export async function openLog() {
+  await pressControl('tab', 'Timer');
+  await pressControl('button', 'Log');
+}

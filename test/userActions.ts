@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { flushTimers } from './renderApp';
 
 /** Long enough for a navigation transition to end. */
-const TRANSITION_DURATION_MS = 600;
+export const TRANSITION_DURATION_MS = 600;
 
 /** A string `name` must equal the whole accessibility label. */
 export async function pressControl(role: string, name: string | RegExp) {

@@ -3,13 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createSampleLog } from '../../../dev/fakes/sampleSession';
 import { createTestServices, flushTimers, launchApp, renderApp, restartApp } from '../../../test/renderApp';
 import { listOutputs } from '../../../test/serviceOutputs';
-import { renderRunningTimer } from '../../../test/timerActions';
+import { openLog, renderRunningTimer } from '../../../test/timerActions';
 import { enterText, pressControl } from '../../../test/userActions';
-
-async function openLog() {
-  await pressControl('tab', 'Timer');
-  await pressControl('button', 'Log');
-}
 
 async function renderLogEntry() {
   const services = await renderApp({ records: createSampleLog(2) });
