@@ -7,6 +7,6 @@ export function getResultCard() {
 }
 
 export async function typeTemperature(text: string) {
-  await pressControl('slider', 'Outside air temperature');
+  await pressControl('adjustable', 'Outside air temperature');
   await enterText(/^Temperature in/, text);
 }

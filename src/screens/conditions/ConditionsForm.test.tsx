@@ -31,7 +31,7 @@ describe('temperature', () => {
 
   it('is adjustable by screen reader', async () => {
     await renderApp({ conditions: LIGHT_SNOW });
-    const readout = screen.getByRole('slider', { name: 'Outside air temperature' });
+    const readout = screen.getByRole('adjustable', { name: 'Outside air temperature' });
 
     fireEvent(readout, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
 
