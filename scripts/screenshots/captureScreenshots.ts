@@ -7,6 +7,7 @@ import { openPreview } from '../preview/previewPage';
 import { runWithPreview } from '../preview/runWithPreview';
 import { runCommand } from '../runCommand';
 import type { Scenario } from './Scenario';
+import { FAULT_SCENARIOS } from './scenarios/faultScenarios';
 import { HOLDOVER_SCENARIOS } from './scenarios/holdoverScenarios';
 import { METAR_SCENARIOS } from './scenarios/metarScenarios';
 import { REFERENCE_SCENARIOS } from './scenarios/referenceScenarios';
@@ -21,6 +22,7 @@ const SCENARIOS = [
   ...SNOWTAM_SCENARIOS,
   ...REFERENCE_SCENARIOS,
   ...SETTINGS_SCENARIOS,
+  ...FAULT_SCENARIOS,
 ];
 
 const SAFE_AREA_INSETS: Record<DeviceName, { top: number; bottom: number }> = {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createSampleRecords, LIGHT_SNOW } from '../../../dev/fakes/sampleRecords';
+import { LIGHT_SNOW } from '../../../dev/fakes/sampleRecords';
 import { pressControl } from '../../preview/previewPage';
 import type { Scenario } from '../Scenario';
 
@@ -65,11 +65,4 @@ export const HOLDOVER_SCENARIOS: Scenario[] = [
   { name: 'hot-fluid-search', favouriteIds: [BRAND_ID], runSteps: (page) => searchBrands(page, 'safewing') },
   { name: 'hot-fluid-search-no-match', runSteps: (page) => searchBrands(page, 'polar ice') },
   { name: 'hot-notes', conditions: LIGHT_SNOW, runSteps: (page) => pressControl(page, 'button', /^Notes/) },
-  { name: 'any-data-unreadable', textsByKey: { ...createSampleRecords(), fluids: '{"version":1,"da' } },
-  {
-    name: 'any-save-failed',
-    conditions: LIGHT_SNOW,
-    switches: { storageWrites: 'fails' },
-    runSteps: (page) => pressControl(page, 'radio', '75/25'),
-  },
 ];

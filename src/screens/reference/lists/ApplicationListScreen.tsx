@@ -62,6 +62,7 @@ export function ApplicationListScreen({
             value={band}
             onChange={setBand}
             hasTwoColumns
+            hasTiles
           />
         </>
       }

@@ -1,0 +1,22 @@
+import { createSampleRecords, LIGHT_SNOW } from '../../../dev/fakes/sampleRecords';
+import { pressControl } from '../../preview/previewPage';
+import type { Scenario } from '../Scenario';
+
+export const FAULT_SCENARIOS: Scenario[] = [
+  { name: 'fault-data-unreadable', textsByKey: { ...createSampleRecords(), fluids: '{"version":1,"da' } },
+  {
+    name: 'fault-save-failed',
+    conditions: LIGHT_SNOW,
+    switches: { storageWrites: 'fails' },
+    runSteps: (page) => pressControl(page, 'radio', '75/25'),
+  },
+  {
+    name: 'fault-unexpected-error',
+    conditions: LIGHT_SNOW,
+    runSteps: async (page) => {
+      // The start sheet throws when it cannot read the time zone.
+      await page.evaluate(() => Reflect.deleteProperty(window.fakeServices.clock, 'getUtcOffsetMinutes'));
+      await pressControl(page, 'button', 'Start timer');
+    },
+  },
+];
