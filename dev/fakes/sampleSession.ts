@@ -9,7 +9,7 @@ import type { Session } from '../../src/services/timer/session';
 import { createFrozenClock } from './createFakeClock';
 import { SAMPLE_NOW_MS } from './sampleRecords';
 
-const LIGHT_SNOW_QUERY: HoldoverQuery = {
+export const LIGHT_SNOW_QUERY: HoldoverQuery = {
   weather: 'snow',
   intensity: 'light',
   temperatureC: -3,

@@ -1,10 +1,10 @@
-import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import { CommandError, runCommand } from '../runCommand';
-import { PLATFORMS, type Platform } from './platforms';
+import { buildBundle } from './buildBundle';
+import { PLATFORMS } from './platforms';
 import { findBundleErrors } from './releaseBundle';
-import { runProcess, runReactNativeCli } from './runProcess';
+import { runProcess } from './runProcess';
 
-const OUTPUT_DIRECTORY = 'build/bundles';
 const HERMESC_DIRECTORY = 'node_modules/hermes-compiler/hermesc';
 const HERMESC_PATH_BY_HOST: Record<string, string> = {
   'darwin-arm64': `${HERMESC_DIRECTORY}/osx-bin/hermesc`,
@@ -15,18 +15,6 @@ const HERMESC_PATH_BY_HOST: Record<string, string> = {
 
 function printFileSize(path: string): void {
   console.log(`${path}: ${(statSync(path).size / 1_000_000).toFixed(2)} MB`);
-}
-
-function buildBundle(platform: Platform, bundlePath: string): void {
-  runReactNativeCli([
-    'bundle',
-    '--entry-file=index.js',
-    `--platform=${platform}`,
-    '--dev=false',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${bundlePath}.map`,
-  ]);
-  printFileSize(bundlePath);
 }
 
 function verifyBundle(bundlePath: string): void {
@@ -53,10 +41,9 @@ function compileBundle(bundlePath: string): void {
 }
 
 void runCommand({ script: 'bundle:check' }, () => {
-  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   for (const platform of PLATFORMS) {
-    const bundlePath = `${OUTPUT_DIRECTORY}/index.${platform}.bundle`;
-    buildBundle(platform, bundlePath);
+    const bundlePath = buildBundle('index.js', platform);
+    printFileSize(bundlePath);
     verifyBundle(bundlePath);
     compileBundle(bundlePath);
   }

@@ -9,7 +9,8 @@ export async function runWithPreview(
   task: (browser: Browser, baseURL: string) => Promise<void>,
 ): Promise<void> {
   const vite = await import('vite');
-  await vite.build(VITE_OPTIONS);
+  // Without minification, stack traces and render counts keep the names of the components.
+  await vite.build({ ...VITE_OPTIONS, build: { minify: false } });
   const browser = await chromium.launch({ executablePath: findChromium(), args: ['--disable-gpu'] });
   const server = await vite.preview({ ...VITE_OPTIONS, preview: { host: '127.0.0.1', port: 0 } });
   try {
