@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import {
   FlatList,
+  StyleSheet,
   type FlatListProps,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -15,14 +16,33 @@ const SCROLL_IDLE_TIMEOUT_MS = 500;
 const IDLE_WINDOW_SIZE = 1;
 const SCROLLING_WINDOW_SIZE = 5;
 
-interface VirtualListProps<Item> extends Omit<FlatListProps<Item>, 'onLayout' | 'onScroll'> {
+interface VirtualListProps<Item> extends Pick<FlatListProps<Item>, 'aria-label' | 'keyboardDismissMode'> {
+  data: readonly Item[];
+  /** The default is the index, with which new search results update the mounted rows. */
+  keyExtractor?: (item: Item) => string;
+  renderItem: (row: { item: Item; index: number }) => ReactElement;
+  /** These first items stay mounted, so the count should not exceed what a phone shows. */
+  initialNumToRender?: number;
+  ListHeaderComponent?: ReactElement | null;
+  ListEmptyComponent?: ReactElement;
+  ListFooterComponent?: ReactElement | null;
   /** The list returns to its top whenever this value, such as a search query, changes. */
   scrollResetKey?: string;
 }
 
 /** A FlatList that mounts rows beyond the viewport only while it scrolls, so that an input renders none of them. */
-export function VirtualList<Item>({ scrollResetKey, ...listProps }: VirtualListProps<Item>): ReactElement {
-  const listRef = useRef<FlatList<Item>>(null);
+export function VirtualList<Item extends object>({
+  data,
+  keyExtractor,
+  renderItem,
+  initialNumToRender = 8,
+  ListHeaderComponent = null,
+  ListEmptyComponent,
+  ListFooterComponent,
+  scrollResetKey,
+  ...listProps
+}: VirtualListProps<Item>): ReactElement {
+  const listRef = useRef<FlatList<Item | null>>(null);
   const idleTimeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [isScrolling, setIsScrolling] = useState(false);
   const focusedInputProps = useFocusedInputScroll((offset) =>
@@ -45,6 +65,13 @@ export function VirtualList<Item>({ scrollResetKey, ...listProps }: VirtualListP
   return (
     <FlatList
       ref={listRef}
+      // The header is the row `null`: while FlatList's own header fills the viewport, it mounts every row.
+      data={[null, ...data]}
+      keyExtractor={(item, index) => (item && keyExtractor ? keyExtractor(item) : `row-${index}`)}
+      renderItem={({ item, index }) => (item ? renderItem({ item, index: index - 1 }) : ListHeaderComponent)}
+      initialNumToRender={initialNumToRender + 1}
+      ListFooterComponent={data.length === 0 ? ListEmptyComponent : ListFooterComponent}
+      ListFooterComponentStyle={styles.footer}
       {...focusedInputProps}
       onScroll={handleScroll}
       windowSize={isScrolling ? SCROLLING_WINDOW_SIZE : IDLE_WINDOW_SIZE}
@@ -56,3 +83,5 @@ export function VirtualList<Item>({ scrollResetKey, ...listProps }: VirtualListP
     />
   );
 }
+
+const styles = StyleSheet.create({ footer: { flexGrow: 1 } });

@@ -30,7 +30,9 @@ export function FluidOverview({
     <VirtualList
       aria-label="All fluids"
       data={entries}
-      initialNumToRender={1}
+      keyExtractor={({ key }) => key}
+      // The leading content can fill the screen.
+      initialNumToRender={leadingContent ? 0 : undefined}
       ListHeaderComponent={
         <>
           {leadingContent}

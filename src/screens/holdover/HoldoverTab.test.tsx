@@ -1,12 +1,26 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { LIGHT_SNOW } from '../../../dev/fakes/sampleRecords';
 import { getResultCard, typeTemperature } from '../../../test/calculatorActions';
-import { renderApp, restartApp, setDevice } from '../../../test/renderApp';
+import { flushTimers, renderApp, restartApp, setDevice } from '../../../test/renderApp';
 import { enterText, pressControl } from '../../../test/userActions';
 import { LIGHT_THEME } from '../../components/theme/tokens';
 
 const LAUNCH_ID = 'clariant-safewing-mp-iv-launch';
+
+const LIST_HEIGHT = 600;
+
+function createLayoutEvent(height: number) {
+  return { nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } };
+}
+
+/** By default only the first row shows below the inputs. A favourite takes that row. */
+async function layOutOverview(inputsHeight = LIST_HEIGHT - 50) {
+  fireEvent(screen.getByLabelText('Weather'), 'layout', createLayoutEvent(inputsHeight));
+  fireEvent(screen.getByLabelText('All fluids'), 'layout', createLayoutEvent(LIST_HEIGHT));
+  fireEvent(screen.getByLabelText('All fluids'), 'contentSizeChange', 390, inputsHeight);
+  await flushTimers(100);
+}
 
 describe('result card', () => {
   it('shows the range, table and page after the temperature and three taps', async () => {
@@ -143,17 +157,26 @@ describe('fluid', () => {
 
     await pressControl('button', 'Add ECOWING AD-49 to favourites');
     await restartApp(services);
+    await layOutOverview();
 
     expect(screen.getByRole('radio', { name: /^ECOWING AD-49/ })).toBeOnTheScreen();
   });
 });
 
-// Without layout events the list mounts only its first row, so these tests make their fluid a favourite.
 describe('overview', () => {
-  const overviewOptions = { conditions: LIGHT_SNOW, favouriteIds: [LAUNCH_ID] };
+  async function renderOverview(inputsHeight?: number) {
+    await renderApp({ conditions: LIGHT_SNOW, favouriteIds: [LAUNCH_ID] });
+    await layOutOverview(inputsHeight);
+  }
+
+  it('mounts no row while the inputs fill the screen', async () => {
+    await renderOverview(LIST_HEIGHT + 50);
+
+    expect(screen.queryByText('Safewing MP IV LAUNCH')).not.toBeOnTheScreen();
+  });
 
   it('greys out a fluid below its LOUT, with the reason', async () => {
-    await renderApp(overviewOptions);
+    await renderOverview();
 
     await typeTemperature('-29');
 
@@ -164,7 +187,7 @@ describe('overview', () => {
   });
 
   it('selects the fluid of a pressed row', async () => {
-    await renderApp(overviewOptions);
+    await renderOverview();
 
     await pressControl('radio', /^Safewing MP IV LAUNCH, 100\/0/);
 
@@ -177,7 +200,7 @@ describe('overview', () => {
   ])(
     'marks a minimum of 105 minutes as enough for %s minutes %i times',
     async (requiredText, expectedCount) => {
-      await renderApp(overviewOptions);
+      await renderOverview();
 
       await enterText(/^Need at least/, requiredText);
 
@@ -186,7 +209,7 @@ describe('overview', () => {
   );
 
   it('keeps the required time when the layout changes', async () => {
-    await renderApp(overviewOptions);
+    await renderOverview();
     await enterText(/^Need at least/, '45');
 
     setDevice('tabletLandscape');

@@ -84,7 +84,6 @@ export function ListDetailScreen({
       <VirtualList
         scrollResetKey={search?.value}
         data={entries}
-        keyExtractor={getEntryKey}
         keyboardDismissMode="on-drag"
         ListHeaderComponent={filters ? <View style={styles.filters}>{filters}</View> : null}
         ListEmptyComponent={emptyState}

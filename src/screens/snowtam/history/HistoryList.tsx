@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { ListCell } from '../../../components/ListCell';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { SPACING } from '../../../components/theme/tokens';
-import { useLayout } from '../../../components/useLayout';
 import { VirtualList } from '../../../components/VirtualList';
 import { loadDecodeHistory } from '../../../services/runwayReport/history/decodeHistoryThunks';
 import { useAppDispatch, useAppSelector } from '../../../services/store/hooks';
@@ -19,7 +18,6 @@ interface HistoryListProps {
 
 export function HistoryList({ header, onOpened }: HistoryListProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { isTablet } = useLayout();
   const decodes = useAppSelector((state) => state.decodeHistory.decodes);
 
   useEffect(() => {
@@ -29,7 +27,8 @@ export function HistoryList({ header, onOpened }: HistoryListProps): ReactElemen
   return (
     <VirtualList
       data={decodes}
-      initialNumToRender={isTablet ? 12 : 6}
+      keyExtractor={({ id }) => id}
+      initialNumToRender={4}
       ListHeaderComponent={
         <>
           {header}

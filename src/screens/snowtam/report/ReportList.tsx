@@ -1,5 +1,5 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
@@ -59,7 +59,7 @@ const RowContent = memo(function RowContent({ row }: { row: ReportRow }): ReactE
   }
 });
 
-function renderRow({ item }: ListRenderItemInfo<ReportRow>): ReactElement {
+function renderRow({ item }: { item: ReportRow }): ReactElement {
   return (
     <View style={styles.row}>
       <RowContent row={item} />
@@ -98,14 +98,15 @@ export function ReportList({ decode }: { decode: SavedDecode }): ReactElement {
         // A new query starts at the top of its matches.
         key={aerodromeQuery}
         data={aerodromeQuery ? rows.filter(({ aerodrome }) => aerodrome?.includes(aerodromeQuery)) : rows}
+        keyExtractor={({ key }) => key}
         renderItem={renderRow}
-        initialNumToRender={5}
+        initialNumToRender={3}
         ListHeaderComponent={
           result.otherText.length > 0 && !aerodromeQuery ? (
             <Banner tone="warning" message="Undecoded text is shown at the end." style={styles.row} />
           ) : null
         }
-        ListFooterComponent={decode.summary.lowestCode === null || aerodromeQuery ? null : MatrixLink}
+        ListFooterComponent={decode.summary.lowestCode === null || aerodromeQuery ? null : <MatrixLink />}
         ListEmptyComponent={
           <EmptyState
             icon="magnify"
