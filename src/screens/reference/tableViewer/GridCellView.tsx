@@ -12,7 +12,6 @@ interface GridCellViewProps {
   positionLabel: string;
   timeFormat: TableGrid['timeFormat'];
   isUnlocked: boolean;
-  width: number;
 }
 
 function describeCell(cell: GridCell | null, isUnlocked: boolean): string {
@@ -28,7 +27,7 @@ function formatCell({ cell, timeFormat, isUnlocked }: GridCellViewProps): string
 }
 
 export function GridCellView(props: GridCellViewProps): ReactElement {
-  const { cell, positionLabel, isUnlocked, width } = props;
+  const { cell, positionLabel, isUnlocked } = props;
   const styles = useStyles();
   const isHighlighted = cell?.isHighlighted ?? false;
   const plainColor = cell && isUnlocked ? 'text' : 'textSecondary';
@@ -36,7 +35,7 @@ export function GridCellView(props: GridCellViewProps): ReactElement {
     <View
       accessible
       aria-label={`${positionLabel}: ${describeCell(cell, isUnlocked)}`}
-      style={[styles.cell, isHighlighted && styles.highlighted, { width }]}
+      style={[styles.cell, isHighlighted && styles.highlighted]}
     >
       <GridText
         variant={isHighlighted ? 'captionStrong' : 'caption'}
@@ -54,6 +53,7 @@ export function GridCellView(props: GridCellViewProps): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   cell: {
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderLeftWidth: 1,

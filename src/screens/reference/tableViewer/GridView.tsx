@@ -13,7 +13,6 @@ import { GridText } from './GridText';
 interface GridColumnsProps {
   grid: TableGrid;
   isUnlocked: boolean;
-  cellWidth: number;
   rowHeight: number;
 }
 
@@ -24,23 +23,23 @@ interface GridViewProps {
   onHighlightLayout: (bottom: number) => void;
 }
 
+/** The columns share their parent's width, so measuring that width renders no cell again. */
 const GridColumns = memo(function GridColumns({
   grid,
   isUnlocked,
-  cellWidth,
   rowHeight,
 }: GridColumnsProps): ReactElement {
   const styles = useGridStyles();
   const allRows = getGridRows(grid);
   return (
-    <View>
+    <>
       <View aria-hidden style={styles.headerRow}>
         {grid.columnLabels.map((columnLabel, columnIndex) => (
           <GridText
             key={columnLabel}
             color={allRows.some((row) => row.cells[columnIndex]?.isHighlighted) ? 'primary' : 'text'}
             isCentered
-            style={[styles.columnLabel, { width: cellWidth }]}
+            style={styles.columnLabel}
           >
             {columnLabel}
           </GridText>
@@ -57,14 +56,13 @@ const GridColumns = memo(function GridColumns({
                   positionLabel={[label, mixture, columnLabel].filter(Boolean).join(', ')}
                   timeFormat={grid.timeFormat}
                   isUnlocked={isUnlocked}
-                  width={cellWidth}
                 />
               ))}
             </View>
           ))}
         </View>
       ))}
-    </View>
+    </>
   );
 });
 
@@ -100,12 +98,9 @@ export function GridView({ grid, isUnlocked, onHighlightLayout }: GridViewProps)
       <View style={styles.frame}>
         <GridRowHeaders grid={grid} layout={layout} />
         <ScrollView ref={scrollViewRef} horizontal bounces={false}>
-          <GridColumns
-            grid={grid}
-            isUnlocked={isUnlocked}
-            cellWidth={layout.cellWidth}
-            rowHeight={layout.rowHeight}
-          />
+          <View style={{ width: layout.cellWidth * grid.columnLabels.length }}>
+            <GridColumns grid={grid} isUnlocked={isUnlocked} rowHeight={layout.rowHeight} />
+          </View>
         </ScrollView>
       </View>
     </View>

@@ -25,7 +25,7 @@ export const useGridStyles = createStylesHook((colors) => ({
   },
   // The corner takes the height that the wrapped column headers need.
   corner: { flexGrow: 1 },
-  columnLabel: { paddingHorizontal: SPACING.xs / 2 },
+  columnLabel: { flex: 1, paddingHorizontal: SPACING.xs / 2 },
   rowGroup: { borderTopWidth: 1, borderTopColor: colors.outline },
   rowHeader: { flexDirection: 'row', alignItems: 'center' },
   rowLabel: { flex: 1, paddingLeft: SPACING.sm, paddingRight: SPACING.md / 2 },
