@@ -1,3 +1,4 @@
+import { freeze } from '@reduxjs/toolkit';
 import type { z } from 'zod';
 
 import type { AppThunk } from '../store/createAppStore';
@@ -30,7 +31,8 @@ export function loadCollection<Item extends { id: string }>({
       const textsByKey = await storage.getMany(keys.slice(startIndex, startIndex + BATCH_SIZE));
       for (const [key, text] of Object.entries(textsByKey)) {
         try {
-          if (text !== null) items.push(parseRecord(text, schema));
+          // The reducer would otherwise freeze all items in one long task.
+          if (text !== null) items.push(freeze(parseRecord(text, schema), true));
         } catch {
           dispatch(markRecordUnreadable({ key, label }));
         }
