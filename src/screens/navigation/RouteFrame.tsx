@@ -2,6 +2,7 @@ import { useNavigation, useNavigationState, useRoute } from '@react-navigation/n
 import type { ReactElement, ReactNode } from 'react';
 
 import { ErrorBoundary } from '../../components/ErrorBoundary';
+import { ScreenTicksProvider } from './ScreenTicksProvider';
 import { ScreenVisibilityContext, useIsScreenVisible } from './useIsScreenVisible';
 
 /** By convention the name of every route with the sheet presentation ends in "Sheet". */
@@ -22,7 +23,9 @@ function RouteFrame({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <ScreenVisibilityContext value={isParentVisible && isUncovered}>
-      <ErrorBoundary onBack={isPushed ? navigation.goBack : undefined}>{children}</ErrorBoundary>
+      <ScreenTicksProvider>
+        <ErrorBoundary onBack={isPushed ? navigation.goBack : undefined}>{children}</ErrorBoundary>
+      </ScreenTicksProvider>
     </ScreenVisibilityContext>
   );
 }

@@ -1,7 +1,7 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 
 import { useServices } from '../../services/store/hooks';
-import { useIsScreenVisible } from '../navigation/useIsScreenVisible';
+import { useScreenTicks } from '../navigation/ScreenTicksProvider';
 
 /**
  * Derives a primitive from the wall clock, and renders again only when that value changes. A hidden
@@ -10,16 +10,6 @@ import { useIsScreenVisible } from '../navigation/useIsScreenVisible';
 export function useClockValue<Value extends string | number | boolean | null>(
   getValue: (nowMs: number) => Value,
 ): Value {
-  const { clock, lifecycle } = useServices();
-  const isVisible = useIsScreenVisible();
-  const subscribeToClock = useCallback(
-    (listener: () => void) => {
-      const unsubscribeFunctions = isVisible
-        ? [clock.subscribeToTicks(listener), lifecycle.subscribeToForeground(listener)]
-        : [];
-      return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-    },
-    [clock, lifecycle, isVisible],
-  );
-  return useSyncExternalStore(subscribeToClock, () => getValue(clock.getNowMs()));
+  const { clock } = useServices();
+  return useSyncExternalStore(useScreenTicks(), () => getValue(clock.getNowMs()));
 }

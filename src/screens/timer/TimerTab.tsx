@@ -12,8 +12,8 @@ import { useAppSelector } from '../../services/store/hooks';
 import { useRootNavigation } from '../navigation/routes';
 import { useOpenTab } from '../navigation/useOpenTab';
 import { AlertProblemBanner } from './AlertProblemBanner';
+import { KeepAwake } from './KeepAwake';
 import { SessionView } from './SessionView';
-import { useKeepAwake } from './useKeepAwake';
 
 function NoTimer(): ReactElement {
   const openTab = useOpenTab();
@@ -42,7 +42,6 @@ function NoTimer(): ReactElement {
 export function TimerTab(): ReactElement {
   const navigation = useRootNavigation();
   const session = useAppSelector((state) => state.timer.session);
-  useKeepAwake();
 
   return (
     <Screen
@@ -58,6 +57,7 @@ export function TimerTab(): ReactElement {
         />
       }
     >
+      <KeepAwake />
       {session ? <SessionView session={session} /> : <NoTimer />}
     </Screen>
   );

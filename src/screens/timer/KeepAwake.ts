@@ -14,8 +14,8 @@ function setKeepAwake(keepAwake: KeepAwakeService, isActive: boolean): void {
   }
 }
 
-/** Keeps the display on while a running timer is visible. */
-export function useKeepAwake(): void {
+/** Keeps the display on while a running timer is visible. As a hook, it would render the tab when that is hidden. */
+export function KeepAwake(): null {
   const { keepAwake } = useServices();
   const isVisible = useIsScreenVisible();
   const isRunning = useAppSelector(selectIsTimerRunning);
@@ -24,4 +24,5 @@ export function useKeepAwake(): void {
     setKeepAwake(keepAwake, true);
     return () => setKeepAwake(keepAwake, false);
   }, [keepAwake, isVisible, isRunning]);
+  return null;
 }
