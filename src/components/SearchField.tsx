@@ -8,9 +8,10 @@ interface SearchFieldProps {
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocus?: () => void;
 }
 
-export function SearchField({ placeholder, value, onChangeText }: SearchFieldProps): ReactElement {
+export function SearchField({ placeholder, value, onChangeText, onFocus }: SearchFieldProps): ReactElement {
   return (
     <InputBox
       role="searchbox"
@@ -21,6 +22,7 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
       placeholder={placeholder}
       value={value}
       onChangeText={onChangeText}
+      onFocus={onFocus}
       trailing={
         value !== '' && (
           <IconButton

@@ -36,7 +36,8 @@ function indexDocument({ entry, keywords, bodyTexts }: SearchDocument): IndexedD
   };
 }
 
-function getSearchIndex(dataset: Dataset): IndexedDocument[] {
+/** The first call takes about a frame, so the screen makes it while the keyboard opens. */
+export function loadSearchIndex(dataset: Dataset): IndexedDocument[] {
   const searchIndex = indexCache.get(dataset) ?? listSearchDocuments(dataset).map(indexDocument);
   indexCache.set(dataset, searchIndex);
   return searchIndex;
@@ -54,7 +55,9 @@ export function searchReference(dataset: Dataset, searchQuery: string): Referenc
   const wholeWordMatches: ReferenceEntry[] = [];
   const partialMatches: ReferenceEntry[] = [];
   const bodyMatches: ReferenceEntry[] = [];
-  for (const { headingMatch, bodyMatch, compactHeading, headingWords, allWords } of getSearchIndex(dataset)) {
+  for (const { headingMatch, bodyMatch, compactHeading, headingWords, allWords } of loadSearchIndex(
+    dataset,
+  )) {
     if (matchesSearchTerms(headingWords, wholeWords)) wholeWordMatches.push(headingMatch);
     else if (matchesSearchTerms(compactHeading, searchTerms)) partialMatches.push(headingMatch);
     else if (matchesSearchTerms(allWords, wordPrefixes)) bodyMatches.push(bodyMatch);

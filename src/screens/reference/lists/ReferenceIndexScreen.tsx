@@ -5,7 +5,7 @@ import { selectCalculatorDataset } from '../../../services/conditions/conditions
 import { formatSeason } from '../../../services/dataset/edition';
 import { listIndexEntries } from '../../../services/reference/indexEntries';
 import { RUNWAY_MATRIX_ENTRY } from '../../../services/reference/referenceEntries';
-import { searchReference } from '../../../services/reference/searchReference';
+import { loadSearchIndex, searchReference } from '../../../services/reference/searchReference';
 import { useAppSelector } from '../../../services/store/hooks';
 import { getSearchTerms } from '../../../services/text/searchText';
 import { ListDetailScreen } from './ListDetailScreen';
@@ -21,7 +21,12 @@ export function ReferenceIndexScreen(): ReactElement {
       title="Reference"
       subtitle={`${dataset.authority} · ${formatSeason(dataset.edition.season)}`}
       authority={dataset.authority}
-      search={{ placeholder: 'Search the reference', value: searchQuery, onChangeText: setSearchQuery }}
+      search={{
+        placeholder: 'Search the reference',
+        value: searchQuery,
+        onChangeText: setSearchQuery,
+        onFocus: () => loadSearchIndex(dataset),
+      }}
       entries={
         hasSearchTerms ? searchReference(dataset, searchQuery) : listIndexEntries(dataset, favouriteIds)
       }
