@@ -30,11 +30,11 @@ export function TemperatureCard({ target }: { target: ConditionsTarget }): React
 
   const stepDegrees = useCallback(
     (direction: 1 | -1) => {
-      setIsTyping(false);
-      setErrorMessage(null);
+      if (isTyping) setIsTyping(false);
+      if (errorMessage !== null) setErrorMessage(null);
       dispatch(stepConditionsTemperature(target, direction));
     },
-    [dispatch, target],
+    [dispatch, target, isTyping, errorMessage],
   );
 
   function setTemperature(nextTemperatureC: number | null, nextErrorMessage: string | null): void {
