@@ -8,13 +8,9 @@ export const test = baseTest.extend({
     page.on('console', (message) => {
       if (message.type() === 'error') problems.push(`Console error: ${message.text()}`);
     });
-    await page.route(
-      (url) => url.origin !== baseURL,
-      (route) => {
-        problems.push(`Outside request: ${route.request().url()}`);
-        return route.abort();
-      },
-    );
+    page.on('request', (request) => {
+      if (new URL(request.url()).origin !== baseURL) problems.push(`Outside request: ${request.url()}`);
+    });
 
     await runTest(page);
 
