@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { LIGHT_SNOW } from '../../dev/fakes/sampleRecords';
+import { getResultCard } from '../calculatorActions';
 import { renderApp, restartApp } from '../renderApp';
 import { listPendingAlerts } from '../serviceOutputs';
-import { openSettingsPage } from '../settingsActions';
+import { openSettingsPage, submitAircraft } from '../settingsActions';
 import { createSampleTexts, loadStoredData, SAMPLE_DATA_BY_KEY } from '../storedSample';
 import { advanceMinutes, openLog, pressStartTimer, renderRunningTimer } from '../timerActions';
-import { enterText, pressControl } from '../userActions';
+import { pressControl } from '../userActions';
 
 const NOTICE_TITLE = 'Saved data could not be read';
 
@@ -35,9 +37,7 @@ function createCorruptTexts(key: string, corruptText = truncateText) {
 async function addAircraft() {
   await openSettingsPage('Aircraft');
   await pressControl('button', 'Add aircraft');
-  await enterText('Aircraft name', 'A321');
-  for (const name of [/^≥\s115\skt/, /^Aluminium/, /^Flaps\sup/]) await pressControl('radio', name);
-  await pressControl('button', 'Save aircraft');
+  await submitAircraft('A321');
 }
 
 async function pressInSettings(pageTitle: string, role: string, name: string | RegExp) {
@@ -129,6 +129,18 @@ it.each(['settings', 'aircraft', 'entitlement'])(
     expect(listPendingAlerts(services)).toContain('expiry 05:52');
   },
 );
+
+it.each([
+  ['a brand that the tables do not list', { fluid: { fluidId: 'withdrawn' }, favouriteIds: ['withdrawn'] }],
+  [
+    'an aircraft that is not in the fleet',
+    { records: { aircraft: { ...SAMPLE_DATA_BY_KEY.aircraft, selectedId: 'deleted' } } },
+  ],
+])('gives no time for a stored choice of %s', async (_description, options) => {
+  await renderApp({ conditions: LIGHT_SNOW, ...options });
+
+  expect(getResultCard().queryByText(/\d:\d\d/)).toBeNull();
+});
 
 describe('the alerts of an unreadable timer', () => {
   const EXPECTED_ALERTS = ['initial 06:02', 'last 06:05', 'expiry 06:07'];

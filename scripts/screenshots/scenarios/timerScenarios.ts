@@ -38,6 +38,7 @@ function createScenario(name: string, steps: Step[], options: Partial<Scenario> 
 
 export const TIMER_SCENARIOS: Scenario[] = [
   createScenario('none', [openTab('Timer')]),
+  createScenario('unreadable', [openTab('Timer')], { records: { timer: 'unreadable' } }),
   createScenario('start', ['Start timer']),
   createScenario('start-refused', [
     'Start timer',
@@ -80,6 +81,9 @@ export const TIMER_SCENARIOS: Scenario[] = [
   createScenario('no-mail-account', [...RUNNING, 'E-mail ops'], { switches: { mailAccount: 'missing' } }),
   createScenario('log-empty', [openTab('Timer'), 'Log']),
   createScenario('log-full', [openTab('Timer'), 'Log'], FULL_LOG),
+  createScenario('log-unreadable', [openTab('Timer'), 'Log'], {
+    records: { ...createSampleLog(3), 'log/entry-1': 'unreadable' },
+  }),
   createScenario('log-entry', [openTab('Timer'), 'Log', /WCK402/], FULL_LOG),
   createScenario('log-undo-delete', [openTab('Timer'), 'Log', /WCK402/, 'Delete'], FULL_LOG),
 ];

@@ -3,16 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createSampleRecords, LIGHT_SNOW } from '../../../dev/fakes/sampleRecords';
 import { getResultCard } from '../../../test/calculatorActions';
 import { renderApp, restartApp, setDevice } from '../../../test/renderApp';
-import { openSettingsPage } from '../../../test/settingsActions';
+import { openSettingsPage, submitAircraft } from '../../../test/settingsActions';
 import { enterText, pressControl } from '../../../test/userActions';
-
-async function submitAircraft(name: string, flapsLabel = /^Flaps\sup/) {
-  await enterText('Aircraft name', name);
-  await pressControl('radio', /^≥\s115\skt/);
-  await pressControl('radio', /^Aluminium/);
-  await pressControl('radio', flapsLabel);
-  await pressControl('button', 'Save aircraft');
-}
 
 async function completeFirstLaunch() {
   const services = await renderApp({ textsByKey: {} });

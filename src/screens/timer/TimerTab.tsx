@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -15,24 +14,27 @@ import { AlertProblemBanner } from './AlertProblemBanner';
 import { KeepAwake } from './KeepAwake';
 import { SessionView } from './SessionView';
 
+const EMPTY_STATES = {
+  none: {
+    icon: 'timer-outline',
+    title: 'No timer running',
+    message:
+      'Look up your holdover time, then start the timer. It warns you before the time runs out, also with the screen locked.',
+  },
+  unreadable: {
+    icon: 'timer-alert-outline',
+    title: 'The last timer could not be read',
+    message: 'Any alerts it had set stay on until you start a new timer.',
+  },
+} as const;
+
 function NoTimer(): ReactElement {
   const openTab = useOpenTab();
   const hasUnreadableSession = useAppSelector((state) => state.timer.hasUnreadableSession);
   return (
     <ScrollContent>
       <AlertProblemBanner hasUpcomingAlerts={false} />
-      {hasUnreadableSession && (
-        <Banner
-          tone="warning"
-          title="The last timer could not be read"
-          message="Any alerts it had set stay on until you start a new timer."
-        />
-      )}
-      <EmptyState
-        icon="timer-outline"
-        title="No timer running"
-        message="Look up your holdover time, then start the timer. It warns you before the time runs out, also with the screen locked."
-      >
+      <EmptyState {...EMPTY_STATES[hasUnreadableSession ? 'unreadable' : 'none']}>
         <Button label="Look up holdover time" icon="snowflake" onPress={() => openTab('HoldoverTab')} />
       </EmptyState>
     </ScrollContent>
