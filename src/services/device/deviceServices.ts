@@ -16,7 +16,7 @@ interface NetworkStatus {
   isOnline(): Promise<boolean>;
 }
 
-interface KeepAwakeService {
+export interface KeepAwakeService {
   activate(): void;
   deactivate(): void;
 }

@@ -5,7 +5,7 @@ const WET_LINE = '01090455 01L 5/5/5 100/100/100 NR/NR/NR WET/WET/WET';
 const FICON = '!BTV 01/044 BTV RWY 15 FICON 5/5/5 100 PCT WET OBS AT 2701090410. 2701090410-2701100410';
 const RSC = 'RSC 07/25 DRY. VALID JAN 09 0400 - JAN 09 1200.';
 
-const decode = (text: string) => decodeRunwayReports(text, NOW);
+const decodeText = (text: string) => decodeRunwayReports(text, NOW);
 const listAerodromes = (text: string) => decodeText(text).reports.map(({ aerodrome }) => aerodrome);
 
 describe('decodeRunwayReports', () => {

@@ -2,7 +2,7 @@ import { decodeRunwayReports } from '../decodeRunwayReports';
 import { summarizeReports } from './savedDecode';
 
 const createLine = (codes: string) => `01090455 01L ${codes} 100/100/100 NR/NR/NR ICE/ICE/ICE`;
-const summarize = (text: string) =>
+const summarizeText = (text: string) =>
   summarizeReports(decodeRunwayReports(text, new Date('2027-01-09T05:30Z')).reports);
 
 describe('summarizeReports', () => {

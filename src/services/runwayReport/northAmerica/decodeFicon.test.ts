@@ -3,7 +3,7 @@ import { decodeRunwayReports } from '../decodeRunwayReports';
 const NOW = new Date('2027-01-09T05:30:00Z');
 
 const decodeAll = (text: string) => decodeRunwayReports(text, NOW).reports;
-const decode = (body: string, endTime = '2701100410') =>
+const decodeText = (body: string, endTime = '2701100410') =>
   decodeAll(`!BTV 01/044 BTV ${body} OBS AT 2701090410. 2701090410-${endTime}`)[0];
 
 describe('a runway FICON', () => {

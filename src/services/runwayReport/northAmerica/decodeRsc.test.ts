@@ -3,7 +3,7 @@ import { decodeRunwayReports } from '../decodeRunwayReports';
 const NOW = new Date('2027-01-09T05:30:00Z');
 const VALIDITY = 'VALID JAN 09 0400 - JAN 09 1200.';
 
-const decode = (itemE: string) =>
+const decodeText = (itemE: string) =>
   decodeRunwayReports(`A0102/27 NOTAMN\nA) CYOW B) 2701090405 C) 2701091205\nE) ${itemE}`, NOW).reports[0];
 
 describe('an RSC', () => {

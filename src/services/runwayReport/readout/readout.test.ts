@@ -6,7 +6,7 @@ import { findSupersededReports, formatReportAge, getFreshness } from './reportAg
 const NOW = new Date('2027-01-09T05:30:00Z');
 const WET = '01L 5/5/5 100/100/100 NR/NR/NR WET/WET/WET';
 
-const decode = (text: string) => decodeRunwayReports(text, NOW);
+const decodeText = (text: string) => decodeRunwayReports(text, NOW);
 const describeFirstRunway = (text: string) => describeRunways(decodeText(text).reports[0])[0];
 
 describe('describeRunways', () => {

@@ -43,7 +43,7 @@ describe('decodeRemarks', () => {
 });
 
 describe('attachNotices', () => {
-  const attach = (text: string) =>
+  const attachRemarkText = (text: string) =>
     attachNotices(
       [
         { designator: '04L', remarks: [] },

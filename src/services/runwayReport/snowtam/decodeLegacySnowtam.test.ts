@@ -2,7 +2,7 @@ import { decodeRunwayReports } from '../decodeRunwayReports';
 
 const NOW = new Date('2027-01-09T05:30:00Z');
 
-const decode = (items: string) =>
+const decodeText = (items: string) =>
   decodeRunwayReports(`(SNOWTAM 0007 A) LOWI B) 01090400 C) 08 ${items})`, NOW).reports[0];
 
 describe('a SNOWTAM in the old format', () => {
