@@ -6,10 +6,12 @@ import type { Scenario } from '../Scenario';
 
 const BRAND_ID = 'clariant-safewing-mp-iv-launch';
 
+/** The list grows as its rows mount, so the first scroll stops short of the heading. */
 async function scrollToOverview(page: Page): Promise<void> {
-  await page.getByRole('heading', { name: 'All fluids' }).evaluate((heading) => heading.scrollIntoView());
-  await page.getByRole('radio', { name: /^Type II 100\/0/ }).waitFor();
-  await page.getByRole('heading', { name: 'All fluids' }).evaluate((heading) => heading.scrollIntoView());
+  const heading = page.getByRole('heading', { name: 'All fluids' });
+  await heading.evaluate((element) => element.scrollIntoView());
+  await page.getByRole('radio', { name: /^Type IV 50\/50/ }).waitFor();
+  await heading.evaluate((element) => element.scrollIntoView());
 }
 
 async function searchBrands(page: Page, searchQuery: string): Promise<void> {
