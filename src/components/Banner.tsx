@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { RADIUS, SPACING } from './theme/tokens';
 import { createStylesHook, useTheme } from './theme/useTheme';
 import { TONES, type Tone } from './tones';
+import { useLayout } from './useLayout';
 
 interface BannerProps {
   tone: Tone;
@@ -27,11 +28,16 @@ export function Banner({
 }: BannerProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   const { color } = TONES[tone];
   const isProblem = tone === 'warning' || tone === 'error';
   return (
     <View style={[styles.banner, isProblem && { borderColor: colors[color] }, style]}>
-      <View accessible role={isProblem ? 'alert' : undefined} style={styles.content}>
+      <View
+        accessible
+        role={isProblem ? 'alert' : undefined}
+        style={[styles.content, hasLargeText && styles.fullWidth]}
+      >
         <Icon name={icon} color={color} />
         <View style={styles.texts}>
           {title ? (
@@ -67,5 +73,6 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
+  fullWidth: { flexBasis: '100%' },
   texts: { flex: 1 },
 }));

@@ -5,12 +5,13 @@ import { pressControl } from '../../preview/previewPage';
 import type { Scenario } from '../Scenario';
 
 const BRAND_ID = 'clariant-safewing-mp-iv-launch';
+const ROW_MOUNT_DELAY_MS = 500;
 
 /** The list grows as its rows mount, so the first scroll stops short of the heading. */
 async function scrollToOverview(page: Page): Promise<void> {
   const heading = page.getByRole('heading', { name: 'All fluids' });
   await heading.evaluate((element) => element.scrollIntoView());
-  await page.getByRole('radio', { name: /^Type IV 50\/50/ }).waitFor();
+  await page.waitForTimeout(ROW_MOUNT_DELAY_MS);
   await heading.evaluate((element) => element.scrollIntoView());
 }
 

@@ -8,7 +8,8 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { useLayout } from '../../components/useLayout';
 import { selectCalculatorDataset } from '../../services/conditions/conditionsSelectors';
 import { changeConditions } from '../../services/conditions/conditionsThunks';
-import { formatSeason } from '../../services/dataset/edition';
+import { formatSeason, formatSeasonYears } from '../../services/dataset/edition';
+import type { Authority } from '../../services/dataset/vocabulary';
 import { useAppDispatch, useAppSelector } from '../../services/store/hooks';
 import { AUTHORITY_SEGMENTS } from '../shared/segments';
 import { CalculatorInputs } from './CalculatorInputs';
@@ -16,12 +17,18 @@ import { FluidOverview } from './FluidOverview';
 import { ResultDock } from './ResultDock';
 import { WorseCases } from './WorseCases';
 
+/** The short form leaves room for the authority control on the same row. */
+function formatSubtitle(authority: Authority, season: string, isShort: boolean): string {
+  const years = formatSeasonYears(season);
+  if (authority === 'EASA') return isShort ? `FAA ${years}` : `FAA tables ${years}`;
+  return isShort ? years : formatSeason(season);
+}
+
 export function HoldoverTab(): ReactElement {
   const dispatch = useAppDispatch();
-  const { isTablet, hasTwoPanes } = useLayout();
+  const { isTablet, hasTwoPanes, hasLargeText } = useLayout();
   const { authority, edition } = useAppSelector(selectCalculatorDataset);
   const [requiredTimeText, setRequiredTimeText] = useState('');
-  const season = formatSeason(edition.season);
 
   const authorityControl = (
     <SegmentedControl
@@ -36,7 +43,7 @@ export function HoldoverTab(): ReactElement {
   return (
     <Screen
       title="Holdover"
-      subtitle={authority === 'EASA' ? season.replace('Winter', 'FAA tables') : season}
+      subtitle={formatSubtitle(authority, edition.season, hasLargeText && !isTablet)}
       actions={authorityControl}
     >
       {isTablet ? (

@@ -1,9 +1,13 @@
 import type { Edition } from './datasetFile';
 import type { Authority } from './vocabulary';
 
-/** Returns "Winter 2026-27" for the `season` "2026-2027". */
+/** Returns "2026-27" for the `season` "2026-2027". */
+export function formatSeasonYears(season: string): string {
+  return season.slice(0, 5) + season.slice(7);
+}
+
 export function formatSeason(season: string): string {
-  return `Winter ${season.slice(0, 5)}${season.slice(7)}`;
+  return `Winter ${formatSeasonYears(season)}`;
 }
 
 export function isSeasonOutdated({ validUntil }: Pick<Edition, 'validUntil'>, nowMs: number): boolean {
