@@ -12,9 +12,9 @@ import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 const SCROLL_IDLE_TIMEOUT_MS = 500;
 
-/** In viewport heights. */
-const IDLE_WINDOW_SIZE = 1;
-const SCROLLING_WINDOW_SIZE = 5;
+/** `windowSize` is in viewport heights. A list overshoots by up to one batch while row heights change. */
+const IDLE_LIMITS = { windowSize: 1, maxToRenderPerBatch: 3 };
+const SCROLLING_LIMITS = { windowSize: 5, maxToRenderPerBatch: 10 };
 
 interface VirtualListProps<Item> extends Pick<FlatListProps<Item>, 'aria-label' | 'keyboardDismissMode'> {
   data: readonly Item[];
@@ -74,7 +74,7 @@ export function VirtualList<Item extends object>({
       ListFooterComponentStyle={styles.footer}
       {...focusedInputProps}
       onScroll={handleScroll}
-      windowSize={isScrolling ? SCROLLING_WINDOW_SIZE : IDLE_WINDOW_SIZE}
+      {...(isScrolling ? SCROLLING_LIMITS : IDLE_LIMITS)}
       // On Android, clipping detaches a focused input in the header, which closes the keyboard.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
