@@ -66,8 +66,10 @@ export function findDegreeSpecificRange(
 
   const colderC = Math.floor(query.temperatureC);
   const warmerC = Math.ceil(query.temperatureC);
-  const colderCell = table.rows.find((row) => row.temperatureC === colderC)?.cells[columnIndex];
-  const warmerCell = table.rows.find((row) => row.temperatureC === warmerC)?.cells[columnIndex];
+  const colderRow = table.rows.find((row) => row.temperatureC === colderC);
+  const warmerRow = warmerC === colderC ? colderRow : table.rows.find((row) => row.temperatureC === warmerC);
+  const colderCell = colderRow?.cells[columnIndex];
+  const warmerCell = warmerRow?.cells[columnIndex];
   if (!colderCell || !warmerCell) return null;
 
   return [Math.min(colderCell[0], warmerCell[0]), Math.min(colderCell[1], warmerCell[1])];

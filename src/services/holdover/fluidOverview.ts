@@ -32,7 +32,10 @@ export function lookupOverviewTimes(
     scaleMinutes = Math.max(scaleMinutes, maxMinutes);
     return { kind: 'range', minMinutes, maxMinutes, scaleMinutes, hasCaution: result.cautions.length > 0 };
   });
-  return times.map((time) => (time.kind === 'range' ? { ...time, scaleMinutes } : time));
+  for (const time of times) {
+    if (time.kind === 'range') time.scaleMinutes = scaleMinutes;
+  }
+  return times;
 }
 
 /** Compares with the minimum of the range, because that is the time which a crew can count on. */
