@@ -30,7 +30,6 @@ export function FluidOverview({
     <VirtualList
       aria-label="All fluids"
       data={entries}
-      keyExtractor={({ key }) => key}
       // The leading content can fill the screen.
       initialNumToRender={leadingContent ? 0 : undefined}
       ListHeaderComponent={

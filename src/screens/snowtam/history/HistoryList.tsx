@@ -27,7 +27,6 @@ export function HistoryList({ header, onOpened }: HistoryListProps): ReactElemen
   return (
     <VirtualList
       data={decodes}
-      keyExtractor={({ id }) => id}
       initialNumToRender={4}
       ListHeaderComponent={
         <>

@@ -45,7 +45,6 @@ function LogEntries(): ReactElement {
       primary={
         <VirtualList
           data={entries}
-          keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => (
             <ListCell isFirst={index === 0} isLast={index === entries.length - 1}>
               <LogRow
