@@ -23,6 +23,7 @@ export function FakeTimePicker({ minuteOfDay, onChange, onClose }: TimePickerPro
       value={typedText ?? formatClockTime(minuteOfDay * MINUTE_MS)}
       onChangeText={changeText}
       onSubmitEditing={onClose}
+      containerStyle={{ alignSelf: 'stretch' }}
     />
   );
 }

@@ -47,31 +47,51 @@ function WeatherTile({ label, icon, isSelected, onPress }: WeatherTileProps): Re
   );
 }
 
+function CommonWeatherTile({
+  target,
+  weather,
+}: {
+  target: ConditionsTarget;
+  weather: Weather;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const isSelected = useAppSelector((state) => selectConditionsInput(state, target).weather === weather);
+  return (
+    <WeatherTile
+      label={WEATHER_LABELS[weather]}
+      icon={WEATHER_ICONS[weather]}
+      isSelected={isSelected}
+      onPress={() => dispatch(changeConditions(target, { weather }))}
+    />
+  );
+}
+
+/** Opens the list of all other weather, and shows the one that is chosen from it. */
+function OtherWeatherTile({ target }: { target: ConditionsTarget }): ReactElement {
+  const navigation = useRootNavigation();
+  const otherWeather = useAppSelector((state) => {
+    const { weather } = selectConditionsInput(state, target);
+    return weather === null || COMMON_WEATHERS.includes(weather) ? null : weather;
+  });
+  return (
+    <WeatherTile
+      label={otherWeather ? WEATHER_LABELS[otherWeather] : 'Mixed, other'}
+      icon="dots-horizontal"
+      isSelected={otherWeather !== null}
+      onPress={() => navigation.navigate('WeatherSheet', { target })}
+    />
+  );
+}
+
+/** Each tile selects its own state, so a tap renders only the two tiles that change. */
 export function WeatherGrid({ target }: { target: ConditionsTarget }): ReactElement {
   const styles = useStyles();
-  const dispatch = useAppDispatch();
-  const navigation = useRootNavigation();
-  const selectedWeather = useAppSelector((state) => selectConditionsInput(state, target).weather);
-  const otherWeather =
-    selectedWeather !== null && !COMMON_WEATHERS.includes(selectedWeather) ? selectedWeather : null;
-
   return (
     <View role="radiogroup" aria-label="Weather" style={styles.grid}>
       {COMMON_WEATHERS.map((weather) => (
-        <WeatherTile
-          key={weather}
-          label={WEATHER_LABELS[weather]}
-          icon={WEATHER_ICONS[weather]}
-          isSelected={weather === selectedWeather}
-          onPress={() => dispatch(changeConditions(target, { weather }))}
-        />
+        <CommonWeatherTile key={weather} target={target} weather={weather} />
       ))}
-      <WeatherTile
-        label={otherWeather ? WEATHER_LABELS[otherWeather] : 'Mixed, other'}
-        icon="dots-horizontal"
-        isSelected={otherWeather !== null}
-        onPress={() => navigation.navigate('WeatherSheet', { target })}
-      />
+      <OtherWeatherTile target={target} />
     </View>
   );
 }

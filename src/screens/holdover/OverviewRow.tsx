@@ -33,6 +33,25 @@ function formatSpokenTime(time: ShownTime): string | null {
   return time.kind === 'masked' ? 'subscription needed' : null;
 }
 
+const NameCell = memo(function NameCell({
+  entry,
+  color,
+}: {
+  entry: OverviewEntry;
+  color: ColorName;
+}): ReactElement {
+  return (
+    <View style={styles.names}>
+      <AppText variant="bodyStrong" color={color}>
+        {entry.title}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {entry.subtitle}
+      </AppText>
+    </View>
+  );
+});
+
 function TimeCell({
   time,
   color,
@@ -121,14 +140,7 @@ export const OverviewRow = memo(function OverviewRow({
           onPress={() => dispatch(setFluidSelection(entry.selection))}
           style={[styles.row, getSelectionStyle(isSelected)]}
         >
-          <View style={styles.names}>
-            <AppText variant="bodyStrong" color={color}>
-              {entry.title}
-            </AppText>
-            <AppText variant="caption" color="textSecondary">
-              {entry.subtitle}
-            </AppText>
-          </View>
+          <NameCell entry={entry} color={color} />
           <TimeCell time={time} color={color} isSufficient={isSufficient} />
         </Touchable>
       </ListCell>
