@@ -45,7 +45,7 @@ export function SnowRateSheet({ navigation, route }: RootScreenProps<'SnowRateSh
         <TextField
           label="Rate"
           unit={SNOW_RATE_UNIT}
-          hint="Optional. It can raise the intensity that visibility gives, never lower it."
+          hint="Optional. It counts only if it means heavier snow than the visibility does."
           error={text.trim() !== '' && snowRate === null ? 'Enter a number, such as 12 or 7.5.' : null}
           keyboardType="decimal-pad"
           value={text}

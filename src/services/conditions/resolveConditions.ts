@@ -28,7 +28,7 @@ export function getSourceIntensity(dataset: Dataset, input: ConditionsInput): In
   return getHeavierIntensity(tableIntensity, source.reportedIntensity ?? tableIntensity);
 }
 
-/** A measured snow rate can raise the intensity that visibility gives, never lower it (GI pp. 12, 32). */
+/** Returns the heavier of the source intensity and that of `input.snowRate` (GI pp. 12, 32). */
 export function getEffectiveIntensity(dataset: Dataset, input: ConditionsInput): Intensity | null {
   const intensity = getSourceIntensity(dataset, input);
   if (intensity === null || input.snowRate === null) return intensity;

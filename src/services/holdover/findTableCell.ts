@@ -18,7 +18,7 @@ export function findColumnIndex(columns: TableColumn[], conditions: Conditions):
   );
 }
 
-/** Returns the brand's table, or the generic table without a brand. Frost and Type I are generic only. */
+/** `query.fluidId` is ignored for frost and for Type I, which have no brand tables. */
 export function findHoldoverTable(dataset: Dataset, query: HoldoverQuery): HoldoverTable | undefined {
   const isFrost = query.weather === 'activeFrost';
   const fluidId = isFrost || query.fluidType === 'I' ? null : query.fluidId;
@@ -47,7 +47,7 @@ export function findStandardCell(
   return row && cell ? { band: row.band, cell } : null;
 }
 
-/** Between whole degrees both neighbours must exist, and the lower values apply. */
+/** A fractional `temperatureC` takes the shorter times of its floor and ceiling, or null if either has none. */
 export function findDegreeSpecificRange(
   dataset: Dataset,
   standardTable: HoldoverTable,
