@@ -28,6 +28,9 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first render in a test file loads and transforms the whole app.
   testTimeout: 120_000,
+  // On two cores Jest's default is one process, whose memory grows with each test file that loads the app.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createPlatformProject('ios'),
     createPlatformProject('android'),
