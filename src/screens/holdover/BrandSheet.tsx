@@ -1,9 +1,9 @@
 import { memo, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
 import { ListCell } from '../../components/ListCell';
 import { ListRow } from '../../components/ListRow';
+import { NoMatchingFluid } from '../../components/NoMatchingFluid';
 import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 import { SPACING } from '../../components/theme/tokens';
@@ -80,13 +80,7 @@ export function BrandSheet({ navigation }: RootScreenProps<'BrandSheet'>): React
       <VirtualList
         data={matchingFluids}
         ListHeaderComponent={genericRow}
-        ListEmptyComponent={
-          <EmptyState
-            icon="magnify"
-            title="No listed fluid matches"
-            message="Check the spelling. Holdover times apply only to listed fluids."
-          />
-        }
+        ListEmptyComponent={<NoMatchingFluid />}
         renderItem={({ item, index }) => (
           <ListCell isFirst={index === 0 && !genericRow} isLast={index === matchingFluids.length - 1}>
             <BrandRow fluid={item} selection={selection} onChoose={chooseFluid} />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { NoteList } from '../../components/NoteList';
 import type { Authority } from '../../services/dataset/vocabulary';
 import type { Guidance } from '../../services/holdover/notes/guidelineNote';
-import { CitationKey } from './Footnote';
+import { CitationKey } from './CitationKey';
 
 interface GuidanceListsProps {
   guidance: Guidance;

@@ -18,6 +18,10 @@ export function findColumnIndex(columns: TableColumn[], conditions: Conditions):
   );
 }
 
+export function isFrostTable(table: HoldoverTable): boolean {
+  return table.columns[0]?.weather === 'activeFrost';
+}
+
 /** `query.fluidId` is ignored for frost and for Type I, which have no brand tables. */
 export function findHoldoverTable(dataset: Dataset, query: HoldoverQuery): HoldoverTable | undefined {
   const isFrost = query.weather === 'activeFrost';
@@ -29,7 +33,7 @@ export function findHoldoverTable(dataset: Dataset, query: HoldoverQuery): Holdo
     ?.find(
       (table) =>
         table.flaps === query.flaps &&
-        (table.columns[0]?.weather === 'activeFrost') === isFrost &&
+        isFrostTable(table) === isFrost &&
         (table.wingSurface === null || table.wingSurface === query.wingSurface) &&
         (table.speedClass === null || table.speedClass === speedClass),
     );

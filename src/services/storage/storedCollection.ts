@@ -1,7 +1,7 @@
-import { freeze } from '@reduxjs/toolkit';
+import { freeze, type Action } from '@reduxjs/toolkit';
 import type { z } from 'zod';
 
-import type { AppThunk } from '../store/createAppStore';
+import type { AppThunk, RootState } from '../store/createAppStore';
 import { parseRecord, serializeRecord } from './recordFormat';
 import { markRecordUnreadable } from './storageSlice';
 import { writeRecord } from './storageThunks';
@@ -19,7 +19,7 @@ export interface StoredCollection<Item extends { id: string }> {
 const BATCH_SIZE = 50;
 
 /** Skips and reports an unreadable item. Rejects when the storage itself fails. The order is unspecified. */
-export function loadCollection<Item extends { id: string }>({
+function loadCollection<Item extends { id: string }>({
   keyPrefix,
   label,
   schema,
@@ -39,6 +39,33 @@ export function loadCollection<Item extends { id: string }>({
       }
     }
     return items;
+  };
+}
+
+export type LoadStatus = 'idle' | 'loading' | 'loaded' | 'failed';
+
+interface LoadOptions<Item> {
+  selectStatus(state: RootState): LoadStatus;
+  createStatusAction(status: 'loading' | 'failed'): Action;
+  /** Its reducer must set the status to 'loaded'. */
+  createLoadedAction(items: Item[]): Action;
+}
+
+/** Loads `collection` into its slice, unless it is loading or loaded. A failed load can be repeated. */
+export function loadCollectionOnce<Item extends { id: string }>(
+  collection: StoredCollection<Item>,
+  { selectStatus, createStatusAction, createLoadedAction }: LoadOptions<Item>,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const status = selectStatus(getState());
+    if (status === 'loading' || status === 'loaded') return;
+
+    dispatch(createStatusAction('loading'));
+    try {
+      dispatch(createLoadedAction(await dispatch(loadCollection(collection))));
+    } catch {
+      dispatch(createStatusAction('failed'));
+    }
   };
 }
 

@@ -7,7 +7,7 @@ import type { ArticleKind } from '../../../services/reference/referenceEntries';
 import { TERM_GROUPS } from '../../../services/reference/terms/termGroups';
 import { WEATHER_GROUPS } from '../../../services/reference/weather/weatherGroups';
 import { getEntryIcon } from '../entryIcons';
-import { CitationKey } from '../Footnote';
+import { CitationKey } from '../CitationKey';
 import { MissingDetail } from './MissingDetail';
 import { TagList } from './TagList';
 import { TitleCard } from './TitleCard';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '../../../components/Banner';
+import { Footnote } from '../../../components/Footnote';
 import { Button } from '../../../components/Button';
 import { DetailRow } from '../../../components/DetailRow';
 import { InlineNotice } from '../../../components/InlineNotice';
@@ -29,7 +30,6 @@ import { useOpenTab } from '../../navigation/useOpenTab';
 import { FavouriteButton } from '../../shared/FavouriteButton';
 import { OutdatedSeasonBanner } from '../../shared/OutdatedSeasonBanner';
 import { KIND_ICONS } from '../entryIcons';
-import { Footnote } from '../Footnote';
 import { GuidanceLists } from '../GuidanceLists';
 import { useReferenceNavigation } from '../referenceRoutes';
 import { useCurrentDate } from '../useCurrentDate';

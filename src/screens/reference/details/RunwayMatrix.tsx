@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { Footnote } from '../../../components/Footnote';
 import { Card } from '../../../components/Card';
 import { Screen } from '../../../components/Screen';
 import { SectionLabel } from '../../../components/SectionLabel';
@@ -17,7 +18,6 @@ import {
 import { BRAKING_ACTION_LABELS } from '../../../services/runwayReport/brakingAction';
 import { CONDITION_CODE_COLORS } from '../../snowtam/conditionCodeColors';
 import { AutoScrollContent } from '../AutoScrollContent';
-import { Footnote } from '../Footnote';
 import { BulletList } from './BulletList';
 
 interface RunwayMatrixProps {

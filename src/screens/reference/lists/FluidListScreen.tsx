@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { NoMatchingFluid } from '../../../components/NoMatchingFluid';
 import type { Fluid } from '../../../services/dataset/datasetFile';
 import { selectDataset } from '../../../services/dataset/datasetSelectors';
 import type { FluidType } from '../../../services/dataset/vocabulary';
@@ -64,11 +65,7 @@ export function FluidListScreen({ navigation }: ReferenceScreenProps<'FluidList'
             <Button variant="secondary" label="Show all types" onPress={() => setFluidType(null)} />
           </EmptyState>
         ) : (
-          <EmptyState
-            icon="magnify"
-            title="No listed fluid matches"
-            message="Check the spelling. Holdover times apply only to listed fluids."
-          />
+          <NoMatchingFluid />
         )
       }
     />

@@ -1,5 +1,6 @@
 import type { Dataset } from '../../dataset/createDataset';
 import type { AllowanceTable, HoldoverTable } from '../../dataset/datasetFile';
+import { isFrostTable } from '../../holdover/findTableCell';
 import type { HoldoverQuery } from '../../holdover/holdoverTypes';
 import { lookupHoldover } from '../../holdover/lookupHoldover';
 import { getAllowanceTableGuidance } from '../../holdover/notes/allowanceTableGuidance';
@@ -8,12 +9,7 @@ import { citeTables, type Guidance, type GuidelineNote } from '../../holdover/no
 import { getHoldoverTableGuidance } from '../../holdover/notes/holdoverTableGuidance';
 import { createAllowanceGrid } from './allowanceGrid';
 import { createDegreeSpecificGrid, createFrostGrids, createStandardGrid } from './holdoverGrids';
-import {
-  isFrostTable,
-  summarizeAllowanceTable,
-  summarizeHoldoverTable,
-  type TableSummary,
-} from './tableCatalogue';
+import { summarizeAllowanceTable, summarizeHoldoverTable, type TableSummary } from './tableCatalogue';
 import type { TableGrid } from './tableGrid';
 
 interface TablePage extends TableSummary, Guidance {

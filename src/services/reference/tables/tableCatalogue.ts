@@ -2,6 +2,7 @@ import { WING_SURFACE_LABELS } from '../../aircraft/aircraft';
 import type { Dataset } from '../../dataset/createDataset';
 import type { AllowanceTable, Fluid, HoldoverTable } from '../../dataset/datasetFile';
 import type { AllowanceGroup, FlapSetting } from '../../dataset/vocabulary';
+import { isFrostTable } from '../../holdover/findTableCell';
 import { getBrandName } from '../../fluids/fluidSelection';
 import type { TableSource } from '../../holdover/holdoverTypes';
 
@@ -18,10 +19,6 @@ export const ALLOWANCE_GROUP_LABELS: Record<AllowanceGroup, string> = {
   'IV-EG': 'Type IV EG',
   'IV-PG': 'Type IV PG',
 };
-
-export function isFrostTable(table: HoldoverTable): boolean {
-  return table.columns[0]?.weather === 'activeFrost';
-}
 
 function formatHoldoverTableTitle(dataset: Dataset, table: HoldoverTable): string {
   if (isFrostTable(table)) return 'Active frost, all fluid types';

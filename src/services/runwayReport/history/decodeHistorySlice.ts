@@ -1,9 +1,10 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { LoadStatus } from '../../storage/storedCollection';
 import type { SavedDecode } from './savedDecode';
 
 interface DecodeHistoryState {
-  loadStatus: 'idle' | 'loading' | 'loaded' | 'failed';
+  loadStatus: LoadStatus;
   /** Newest first. Reducers read it through `current`, which creates no draft for each of its items. */
   decodes: SavedDecode[];
   openDecode: SavedDecode | null;

@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 
-import { loadCollection, removeCollectionItem, saveCollectionItem } from '../../storage/storedCollection';
+import { loadCollectionOnce, removeCollectionItem, saveCollectionItem } from '../../storage/storedCollection';
 import type { AppThunk } from '../../store/createAppStore';
 import {
   receiveStoredDecodes,
@@ -13,17 +13,11 @@ import { getDecodeResult } from './getDecodeResult';
 import { SAVED_DECODES, summarizeReports, type SavedDecode } from './savedDecode';
 
 export function loadDecodeHistory(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const { loadStatus } = getState().decodeHistory;
-    if (loadStatus === 'loading' || loadStatus === 'loaded') return;
-
-    dispatch(setLoadStatus('loading'));
-    try {
-      dispatch(receiveStoredDecodes(await dispatch(loadCollection(SAVED_DECODES))));
-    } catch {
-      dispatch(setLoadStatus('failed'));
-    }
-  };
+  return loadCollectionOnce(SAVED_DECODES, {
+    selectStatus: (state) => state.decodeHistory.loadStatus,
+    createStatusAction: setLoadStatus,
+    createLoadedAction: receiveStoredDecodes,
+  });
 }
 
 export function saveDecode(decode: SavedDecode): AppThunk {

@@ -1,6 +1,6 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { StoredCollection } from '../../storage/storedCollection';
+import type { LoadStatus, StoredCollection } from '../../storage/storedCollection';
 import type { RootState } from '../../store/createAppStore';
 import { sessionSchema, type Session } from '../session';
 import { selectRunningSession } from '../timerSelectors';
@@ -12,7 +12,7 @@ export const LOG_COLLECTION: StoredCollection<Session> = {
 };
 
 interface LogState {
-  status: 'idle' | 'loading' | 'loaded' | 'failed';
+  status: LoadStatus;
   /** Until `status` is 'loaded', only the entries that were saved since launch. */
   sessionsById: Record<string, Session>;
 }

@@ -1,4 +1,4 @@
-import { loadCollection, removeCollectionItem } from '../../storage/storedCollection';
+import { loadCollectionOnce, removeCollectionItem } from '../../storage/storedCollection';
 import type { AppThunk } from '../../store/createAppStore';
 import type { ReportDetails } from '../session';
 import { dequeueLogEntry, enqueueLogEntry, setReportDetails } from '../timerSlice';
@@ -11,17 +11,11 @@ import {
 } from './logSlice';
 
 export function loadLog(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const { status } = getState().log;
-    if (status === 'loading' || status === 'loaded') return;
-
-    dispatch(setLogStatus('loading'));
-    try {
-      dispatch(addStoredEntries(await dispatch(loadCollection(LOG_COLLECTION))));
-    } catch {
-      dispatch(setLogStatus('failed'));
-    }
-  };
+  return loadCollectionOnce(LOG_COLLECTION, {
+    selectStatus: (state) => state.log.status,
+    createStatusAction: setLogStatus,
+    createLoadedAction: addStoredEntries,
+  });
 }
 
 /** `enqueueLogEntry` undoes this. */
