@@ -158,6 +158,19 @@ describe('log', () => {
     expect(listLoggedFlights()).toEqual(['WCK401', 'WCK402']);
   });
 
+  it('undoes the deletion of a session that ended since launch', async () => {
+    await renderRunningTimer();
+    await pressControl('button', 'Reset');
+    await pressControl('button', 'Reset timer');
+    await openLog();
+    await pressControl('button', /^9 Jan 2027, 05:12 UTC/);
+    await pressControl('button', 'Delete');
+
+    await pressControl('button', 'Undo');
+
+    expect(screen.getByRole('button', { name: /^9 Jan 2027, 05:12 UTC/ })).toBeOnTheScreen();
+  });
+
   it('shows the list beside the entry on a tablet in landscape', async () => {
     await renderApp({ records: createSampleLog(2), deviceName: 'tabletLandscape' });
     await openLog();
