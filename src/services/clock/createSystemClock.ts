@@ -1,6 +1,5 @@
-import moment from 'moment';
-
 import { SECOND_MS, type Clock } from './Clock';
+import { createUtcOffsetReader } from './createUtcOffsetReader';
 
 /** React Native provides this global, but its type definitions omit it. */
 declare const performance: { now(): number };
@@ -21,7 +20,7 @@ export function createSystemClock(): Clock {
   return {
     getNowMs: () => Date.now(),
     getMonotonicMs: () => performance.now(),
-    getUtcOffsetMinutes: (timeMs) => moment(timeMs).utcOffset(),
+    getUtcOffsetMinutes: createUtcOffsetReader(),
     subscribeToTicks: (listener) => {
       listeners.add(listener);
       if (timeoutId === null) scheduleTick();

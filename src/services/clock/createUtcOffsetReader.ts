@@ -1,0 +1,31 @@
+import moment from 'moment';
+
+import { MINUTE_MS, SECOND_MS, type Clock } from './Clock';
+
+const FORMATTER_OPTIONS: Intl.DateTimeFormatOptions = {
+  day: '2-digit',
+  month: '2-digit',
+  year: 'numeric',
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+};
+
+/** A formatter keeps the time zone of its creation, and is too slow to create on each call. */
+const FORMATTER_MAX_AGE_MS = 15 * SECOND_MS;
+
+/** Uses Intl, which asks the system: on Hermes, `Date` keeps the time zone in which the app was launched. */
+export function createUtcOffsetReader(): Clock['getUtcOffsetMinutes'] {
+  let formatter: Intl.DateTimeFormat;
+  let createdAt = -Infinity;
+
+  return (timeMs) => {
+    if (Math.abs(Date.now() - createdAt) >= FORMATTER_MAX_AGE_MS) {
+      formatter = new Intl.DateTimeFormat('en-GB', FORMATTER_OPTIONS);
+      createdAt = Date.now();
+    }
+    // On Android, Hermes can format the first hour of a day as 24 in spite of `hourCycle`.
+    const localText = formatter.format(timeMs).replace('24:', '00:');
+    return moment.utc(localText, 'DD/MM/YYYY, HH:mm').valueOf() / MINUTE_MS - Math.floor(timeMs / MINUTE_MS);
+  };
+}
