@@ -13,7 +13,7 @@ export function createNativeServices(): Services {
   const clock = createSystemClock();
   return {
     ...createNativeDeviceServices(),
-    alerts: createNativeAlertScheduler(clock.getNowMs),
+    alerts: createNativeAlertScheduler(clock),
     billing: createNativeBillingService(clock.getNowMs),
     clock,
     datasetSource: EMPTY_DATASET_SOURCE,

@@ -30,7 +30,10 @@ export const TEST_SESSION_ID = 'test';
 
 /** Local notifications, which the system delivers without the app or a network. */
 export interface AlertScheduler {
-  /** Replaces an alert with the same `sessionId`, `level` and `fireAt`. Rejects a `fireAt` in the past. */
+  /**
+   * Replaces an alert with the same `sessionId`, `level` and `fireAt`. Rejects a `fireAt` that is in the past,
+   * or at which the system may not deliver it.
+   */
   schedule(sessionId: string, level: AlertLevel, fireAt: number, content: AlertContent): Promise<void>;
   /** Removes the pending and the delivered alerts of `sessionId`. */
   cancel(sessionId: string): Promise<void>;

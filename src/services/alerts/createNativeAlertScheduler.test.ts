@@ -1,12 +1,15 @@
 import { Platform } from 'react-native';
 import notifee, {
   AlarmType,
+  AndroidDefaults,
   AndroidNotificationSetting,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
   TriggerType,
 } from 'react-native-notify-kit';
 
+import { createFrozenClock } from '../../../dev/fakes/createFakeClock';
 import { createNativeAlertScheduler } from './createNativeAlertScheduler';
 
 jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'));
@@ -16,9 +19,9 @@ const FIRE_AT = NOW_MS + 60_000;
 const CONTENT = { title: 'Last warning', body: 'Text', hasSound: true, hasVibration: true };
 const PRESS_EVENT = { type: EventType.PRESS, detail: {} };
 
-function createScheduler(platform = 'android') {
+function createScheduler(platform = 'android', getUtcOffsetMinutes?) {
   jest.replaceProperty(Platform, 'OS', platform);
-  return createNativeAlertScheduler(() => NOW_MS);
+  return createNativeAlertScheduler(createFrozenClock(NOW_MS, getUtcOffsetMinutes));
 }
 
 async function subscribeListener(scheduler) {
@@ -66,6 +69,53 @@ describe('schedule', () => {
       const [{ id, sound, vibration }] = notifee.createChannel.mock.lastCall;
       expect([id, sound, vibration]).toEqual([expectedId, expectedSound, hasVibration]);
       expect(notifee.createTriggerNotification.mock.lastCall[0].ios.sound).toBe(expectedSound);
+    },
+  );
+
+  it.each([
+    [true, false, { sound: 'default', vibrationPattern: undefined }],
+    [false, true, { sound: undefined, vibrationPattern: [100, 500, 200, 500] }],
+  ])(
+    'sets sound %s and vibration %s for Android 7, which has no channels',
+    async (hasSound, hasVibration, expected) => {
+      await createScheduler().schedule('abc', 'last', FIRE_AT, { ...CONTENT, hasSound, hasVibration });
+
+      const { sound, vibrationPattern, defaults } =
+        notifee.createTriggerNotification.mock.lastCall[0].android;
+      expect({ sound, vibrationPattern, defaults }).toEqual({
+        ...expected,
+        defaults: [AndroidDefaults.LIGHTS],
+      });
+    },
+  );
+
+  it('lets Android expand the notification to its whole body', async () => {
+    await createScheduler().schedule('abc', 'last', FIRE_AT, CONTENT);
+
+    expect(notifee.createTriggerNotification.mock.lastCall[0].android.style).toEqual({
+      type: AndroidStyle.BIGTEXT,
+      text: CONTENT.body,
+    });
+  });
+
+  it.each([
+    ['ios', '00:59:59', 'fulfilled'],
+    ['ios', '01:00:00', 'rejected'],
+    ['ios', '01:59:59', 'rejected'],
+    ['ios', '02:00:00', 'fulfilled'],
+    ['android', '01:00:00', 'fulfilled'],
+  ])(
+    'on %s for %s, with daylight saving time ending at 01:00, is %s',
+    async (platform, time, expectedStatus) => {
+      const scheduler = createScheduler(platform, (timeMs) =>
+        timeMs < Date.parse('2027-10-31T01:00Z') ? 120 : 60,
+      );
+
+      const [{ status }] = await Promise.allSettled([
+        scheduler.schedule('abc', 'last', Date.parse(`2027-10-31T${time}Z`), CONTENT),
+      ]);
+
+      expect(status).toBe(expectedStatus);
     },
   );
 });

@@ -2,8 +2,10 @@ import { Platform } from 'react-native';
 import notifee, {
   AlarmType,
   AndroidCategory,
+  AndroidDefaults,
   AndroidImportance,
   AndroidNotificationSetting,
+  AndroidStyle,
   AndroidVisibility,
   AuthorizationStatus,
   EventType,
@@ -12,8 +14,10 @@ import notifee, {
   type NotificationAndroid,
 } from 'react-native-notify-kit';
 
+import { HOUR_MS, type Clock } from '../clock/Clock';
 import { ALERT_LEVELS } from '../settings/settings';
 import type {
+  AlertContent,
   AlertPermission,
   AlertScheduler,
   CountdownNotification,
@@ -23,8 +27,10 @@ import { COUNTDOWN_CHANNEL, getAlertChannel } from './androidChannels';
 
 const COUNTDOWN_ID = 'countdown';
 
-const ANDROID_DEFAULTS: NotificationAndroid = {
+const SHARED_ANDROID_OPTIONS: NotificationAndroid = {
   smallIcon: 'ic_notification',
+  // The library's default would add a sound on Android 7, and it refuses an empty list.
+  defaults: [AndroidDefaults.LIGHTS],
   visibility: AndroidVisibility.PUBLIC,
   pressAction: { id: 'default', launchActivity: 'default' },
 };
@@ -57,13 +63,46 @@ async function getPermission(): Promise<AlertPermission> {
   return android.alarm === AndroidNotificationSetting.DISABLED ? 'inexact' : 'granted';
 }
 
+async function scheduleAlert(alert: ScheduledAlert, content: AlertContent): Promise<void> {
+  const channel = getAlertChannel(alert.level, content);
+  await notifee.createTriggerNotification(
+    {
+      id: formatNotificationId(alert),
+      title: content.title,
+      body: content.body,
+      android: {
+        ...SHARED_ANDROID_OPTIONS,
+        channelId: await notifee.createChannel(channel),
+        category: AndroidCategory.ALARM,
+        style: { type: AndroidStyle.BIGTEXT, text: content.body },
+        // Android 7 has no channels, and reads these three from the notification.
+        importance: AndroidImportance.HIGH,
+        sound: channel.sound,
+        vibrationPattern: channel.vibrationPattern,
+      },
+      ios: { interruptionLevel: 'timeSensitive', ...(content.hasSound && { sound: 'default' }) },
+    },
+    // In Doze only an alarm clock is exact when alarms are minutes apart.
+    {
+      type: TriggerType.TIMESTAMP,
+      timestamp: alert.fireAt,
+      alarmManager: { type: AlarmType.SET_ALARM_CLOCK },
+    },
+  );
+}
+
+/** True for the hour after daylight saving time ends, whose local times have already occurred once. */
+function isInRepeatedHour(timeMs: number, clock: Clock): boolean {
+  return clock.getUtcOffsetMinutes(timeMs - HOUR_MS) > clock.getUtcOffsetMinutes(timeMs);
+}
+
 async function showCountdown({ title, body, endAt }: CountdownNotification, nowMs: number): Promise<void> {
   await notifee.displayNotification({
     id: COUNTDOWN_ID,
     title,
     body,
     android: {
-      ...ANDROID_DEFAULTS,
+      ...SHARED_ANDROID_OPTIONS,
       channelId: await notifee.createChannel(COUNTDOWN_CHANNEL),
       ongoing: true,
       autoCancel: false,
@@ -107,25 +146,14 @@ function createPressSubscription(): AlertScheduler['subscribeToPresses'] {
 }
 
 /** Must be called from the entry module, because Android delivers background events without mounting the app. */
-export function createNativeAlertScheduler(getNowMs: () => number): AlertScheduler {
+export function createNativeAlertScheduler(clock: Clock): AlertScheduler {
   return {
     schedule: async (sessionId, level, fireAt, content) => {
-      await notifee.createTriggerNotification(
-        {
-          id: formatNotificationId({ sessionId, level, fireAt }),
-          title: content.title,
-          body: content.body,
-          android: {
-            ...ANDROID_DEFAULTS,
-            channelId: await notifee.createChannel(getAlertChannel(level, content)),
-            category: AndroidCategory.ALARM,
-            importance: AndroidImportance.HIGH,
-          },
-          ios: { interruptionLevel: 'timeSensitive', ...(content.hasSound && { sound: 'default' }) },
-        },
-        // In Doze only an alarm clock is exact when alarms are minutes apart.
-        { type: TriggerType.TIMESTAMP, timestamp: fireAt, alarmManager: { type: AlarmType.SET_ALARM_CLOCK } },
-      );
+      await scheduleAlert({ sessionId, level, fireAt }, content);
+      // On iOS the library schedules by local time, so such an alert can fire an hour early or not at all.
+      if (Platform.OS === 'ios' && isInRepeatedHour(fireAt, clock)) {
+        throw new Error(`The local time of fireAt ${fireAt} is ambiguous`);
+      }
     },
     cancel: async (sessionId) => {
       const alerts = (await listAlerts()).filter((alert) => alert.sessionId === sessionId);
@@ -138,7 +166,9 @@ export function createNativeAlertScheduler(getNowMs: () => number): AlertSchedul
     },
     setCountdown: async (countdown) => {
       if (Platform.OS !== 'android') return;
-      await (countdown ? showCountdown(countdown, getNowMs()) : notifee.cancelNotification(COUNTDOWN_ID));
+      await (countdown
+        ? showCountdown(countdown, clock.getNowMs())
+        : notifee.cancelNotification(COUNTDOWN_ID));
     },
     openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     subscribeToPresses: createPressSubscription(),
