@@ -90,3 +90,14 @@ it('refreshes the stored season when it is later than that of the tables', async
 
   expect(billing.getEntitlement).toHaveBeenCalledWith('2027-2028');
 });
+
+it('finds the purchase of the tables in use after a later season is refunded', async () => {
+  const { billing, store } = createContext();
+  const entitlement = createEntitlement(PRODUCT.season);
+  billing.getEntitlement = async (season) => (season === PRODUCT.season ? entitlement : null);
+  store.dispatch(entitlementRecord.createRestoreAction({ ...createEntitlement('2027-2028'), active: false }));
+
+  await store.dispatch(refreshEntitlement());
+
+  expect(store.getState().billing.entitlement).toEqual(entitlement);
+});

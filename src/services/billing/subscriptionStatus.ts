@@ -9,7 +9,7 @@ export function formatSubscriptionStatus(entitlement: Entitlement | null, isUnlo
 
 /** Explains why `entitlement` does not unlock `season`. */
 export function explainLapse(entitlement: Entitlement, season: string): string {
-  if (entitlement.season !== season) {
+  if (entitlement.season < season) {
     return `It covered ${formatSeason(entitlement.season)}. The new tables need a new subscription.`;
   }
   if (!entitlement.active) return 'The store refunded the purchase, or no longer lists it for this account.';
