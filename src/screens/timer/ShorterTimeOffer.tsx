@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { useAppSelector } from '../../services/store/hooks';
 import { getEndTimes } from '../../services/timer/sessionTimes';
-import { selectRunningSession, selectWeatherChangeEffect } from '../../services/timer/timerSelectors';
+import { selectCalculatorWeatherEffect, selectRunningSession } from '../../services/timer/timerSelectors';
 import { useClockValue } from '../shared/useClockValue';
 import { useOpenWeatherChange } from './weatherChange/useOpenWeatherChange';
 
@@ -11,7 +11,7 @@ import { useOpenWeatherChange } from './weatherChange/useOpenWeatherChange';
 export function ShorterTimeOffer(): ReactElement | null {
   const openWeatherChange = useOpenWeatherChange('calculator');
   const session = useAppSelector(selectRunningSession);
-  const effect = useAppSelector((state) => selectWeatherChangeEffect(state, 'calculator'));
+  const effect = useAppSelector(selectCalculatorWeatherEffect);
   const isBeforeMaximum = useClockValue((nowMs) => session !== null && nowMs < getEndTimes(session).maxEndAt);
   if (effect === 'none' || !isBeforeMaximum) return null;
 

@@ -212,6 +212,24 @@ describe('weather change', () => {
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
+  it('asks before incomplete weather is left unconfirmed', async () => {
+    await renderRunningTimer();
+    await pressControl('button', 'Weather changed');
+    await pressControl('radio', /^Freezing rain/);
+
+    await pressControl('button', 'Back');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  it('explains why the end times stay', async () => {
+    await renderRunningTimer();
+
+    await pressControl('button', 'Weather changed');
+
+    expect(screen.getByText('A change of weather never adds time.')).toBeOnTheScreen();
+  });
+
   it('adds no time for better weather', async () => {
     await renderRunningTimer();
 

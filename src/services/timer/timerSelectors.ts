@@ -1,6 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { ConditionsTarget } from '../conditions/conditionsInput';
 import { selectConditionsInput } from '../conditions/conditionsSelectors';
 import type { Dataset } from '../dataset/createDataset';
 import { selectDataset } from '../dataset/datasetSelectors';
@@ -28,7 +27,7 @@ export const selectWeatherChangePreview = createSelector(
   (dataset, session, input) => dataset && session && previewWeatherChange(dataset, session, input),
 );
 
-export function selectWeatherChangeEffect(state: RootState, target: ConditionsTarget): WeatherChangeEffect {
-  const preview = selectWeatherChangePreview(state, target);
+export function selectCalculatorWeatherEffect(state: RootState): WeatherChangeEffect {
+  const preview = selectWeatherChangePreview(state, 'calculator');
   return preview?.kind === 'complete' ? preview.effect : 'none';
 }

@@ -23,7 +23,7 @@ function NewEndTimes({ session, change }: { session: Session; change: CompleteWe
       {isExpired && <InlineNotice tone="error" message="The time has already expired." />}
       {!isExpired && change.effect === 'none' && (
         <AppText variant="caption" color="textSecondary">
-          Better weather never adds time.
+          A change of weather never adds time.
         </AppText>
       )}
       {listSessionProvenanceLimits(proposed).map((limit) => (

@@ -7,11 +7,7 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { useLayout } from '../../../components/useLayout';
 import { formatFluid } from '../../../services/fluids/fluidSelection';
 import { useAppDispatch, useAppSelector } from '../../../services/store/hooks';
-import {
-  selectRunningSession,
-  selectWeatherChangeEffect,
-  selectWeatherChangePreview,
-} from '../../../services/timer/timerSelectors';
+import { selectRunningSession, selectWeatherChangePreview } from '../../../services/timer/timerSelectors';
 import { confirmWeatherChange } from '../../../services/timer/timerThunks';
 import { ConditionsForm } from '../../conditions/ConditionsForm';
 import { ConditionsShortcuts } from '../../conditions/ConditionsShortcuts';
@@ -47,11 +43,12 @@ export function WeatherChangeScreen({ navigation }: RootScreenProps<'WeatherChan
   const openTab = useOpenTab();
   const { isTablet, hasTwoPanes, hasLargeText } = useLayout();
   const session = useAppSelector(selectRunningSession);
-  // Leaving worse weather unconfirmed would keep a time that is too long.
-  const hasWorseWeather = useAppSelector(
-    (state) => selectWeatherChangeEffect(state, 'weatherChange') !== 'none',
-  );
-  const { discardDialog, closeForm } = useDiscardGuard(hasWorseWeather);
+  // Leaving worse weather unconfirmed would keep a time that is too long, and incomplete weather may be worse.
+  const mayShortenTime = useAppSelector((state) => {
+    const preview = selectWeatherChangePreview(state, 'weatherChange');
+    return preview !== null && (preview.kind === 'incomplete' || preview.effect !== 'none');
+  });
+  const { discardDialog, closeForm } = useDiscardGuard(mayShortenTime);
   // With large text a docked confirmation would cover most of a phone, so it follows the form.
   const isConfirmationInline = !hasTwoPanes && (hasLargeText || isTablet);
   const history = session && <WeatherHistory session={session} />;
