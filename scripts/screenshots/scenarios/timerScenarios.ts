@@ -38,6 +38,7 @@ function createScenario(name: string, steps: Step[], options: Partial<Scenario> 
 
 export const TIMER_SCENARIOS: Scenario[] = [
   createScenario('none', [openTab('Timer')]),
+  createScenario('none-with-log', [openTab('Timer')], FULL_LOG),
   createScenario('unreadable', [openTab('Timer')], { records: { timer: 'unreadable' } }),
   createScenario('start', ['Start timer']),
   createScenario('start-refused', [

@@ -28,7 +28,7 @@ export type RootParamList = {
   RunwayMatrix: { conditionCode?: number } | undefined;
   Subscription: undefined;
   WeatherChange: undefined;
-  TimerLog: undefined;
+  TimerLog: { sessionId: string } | undefined;
   LogEntry: { sessionId: string };
 
   AircraftFormSheet: { aircraft: Aircraft } | undefined;

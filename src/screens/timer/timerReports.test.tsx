@@ -181,6 +181,30 @@ describe('log', () => {
     expect(screen.getByRole('button', { name: /UTC.*WCK401/ })).toBeOnTheScreen();
   });
 
+  it.each([
+    ['tabletLandscape', ['WCK401', 'WCK402']],
+    ['tabletPortrait', []],
+  ] as const)(
+    'on %s lists %j beside the Timer tab without a session',
+    async (deviceName, expectedFlights) => {
+      await renderApp({ records: createSampleLog(2), deviceName });
+
+      await pressControl('tab', 'Timer');
+
+      expect(screen.getByText('No timer running')).toBeOnTheScreen();
+      expect(listLoggedFlights()).toEqual(expectedFlights);
+    },
+  );
+
+  it('opens at the entry that was pressed on the Timer tab', async () => {
+    await renderApp({ records: createSampleLog(2), deviceName: 'tabletLandscape' });
+    await pressControl('tab', 'Timer');
+
+    await pressControl('button', /UTC.*WCK402/);
+
+    expect(screen.getByRole('button', { name: /UTC.*WCK402/ })).toBeSelected();
+  });
+
   it('opens on a second try after a storage failure', async () => {
     const services = await renderApp({ records: createSampleLog(1) });
     jest.spyOn(services.storage, 'getAllKeys').mockRejectedValueOnce(new Error('Simulated failure'));
