@@ -10,12 +10,16 @@ function getDataset(input) {
   return loadBundledDataset(input.authority ?? 'FAA');
 }
 
-function getIntensityAfter(changes, initialInput = {}) {
-  const input = applyConditionsChanges(
+function getInputAfter(changes, initialInput) {
+  return applyConditionsChanges(
     { ...EMPTY_CONDITIONS_INPUT, ...LIGHT_SNOW, ...initialInput },
     changes,
     getDataset,
   );
+}
+
+function getIntensityAfter(changes, initialInput = {}) {
+  const input = getInputAfter(changes, initialInput);
   return getEffectiveIntensity(getDataset(input), input);
 }
 
@@ -56,6 +60,18 @@ describe('an intensity from visibility', () => {
 
   it('is raised by a heavier reported intensity', () => {
     expect(getIntensityAfter({ intensitySource: { ...ONE_MILE, reportedIntensity: 'heavy' } })).toBe('heavy');
+  });
+});
+
+describe('reported blowing snow', () => {
+  it('is kept when the weather is chosen after a METAR that gave only the temperature', () => {
+    expect(getInputAfter({ weather: 'snow' }, { weather: null, hasBlowingSnow: true }).hasBlowingSnow).toBe(
+      true,
+    );
+  });
+
+  it('is cleared when other weather replaces the reported weather', () => {
+    expect(getInputAfter({ weather: 'freezingRain' }, { hasBlowingSnow: true }).hasBlowingSnow).toBe(false);
   });
 });
 

@@ -31,7 +31,9 @@ export function applyConditionsChanges(
 ): ConditionsInput {
   const next = { ...previous, ...changes };
   if (!sharesIntensity(previous.weather, next.weather)) {
-    return { ...previous, intensitySource: null, snowRate: null, hasBlowingSnow: false, ...changes };
+    // A METAR can report blowing snow and leave `weather` for the pilot to choose.
+    const hasBlowingSnow = previous.hasBlowingSnow && previous.weather === null;
+    return { ...previous, intensitySource: null, snowRate: null, hasBlowingSnow, ...changes };
   }
   if (changes.intensitySource !== undefined) return next;
 
