@@ -1,7 +1,7 @@
 import type { Weather } from '../dataset/vocabulary';
 import type { MetarReport } from './decodeMetar';
 import type { AskQuestion } from './metarQuestions';
-import type { PrecipitationCode } from './parseWeatherGroup';
+import type { Precipitation, PrecipitationCode } from './parseWeatherGroup';
 
 /** 'none': the pilot's answer rules out every condition of the tables. */
 type Classification = Weather | 'none' | 'unanswered';
@@ -67,18 +67,28 @@ function classifyNoPrecipitation(report: MetarReport, askQuestion: AskQuestion):
   return deposit === 'neither' ? 'none' : deposit;
 }
 
-/** Returns the one condition that all `codes` of `report` make together. `codes` come from `resolvePrecipitation`. */
+/** The times for rain on a cold-soaked wing do not cover heavy rain or drizzle (GI p. 12). */
+function classifyRainAboveZero(precipitation: Precipitation[], askQuestion: AskQuestion): Classification {
+  const isHeavy = precipitation.some(({ intensity }) => intensity === 'heavy');
+  return selectByAnswer(askQuestion('isWingColdSoaked'), {
+    yes: isHeavy ? 'otherMixture' : 'rainOnColdSoakedWing',
+    no: 'none',
+  });
+}
+
+/** Returns the single condition for `precipitation`, which is the result of `resolvePrecipitation` for `report`. */
 export function classifyWeather(
-  codes: PrecipitationCode[],
+  precipitation: Precipitation[],
   report: MetarReport,
   askQuestion: AskQuestion,
 ): Classification {
+  const codes = precipitation.map(({ code }) => code);
   if (codes.length === 0) return classifyNoPrecipitation(report, askQuestion);
   if (codes.includes('GR')) return 'hail';
   if (codes.every(isLiquid)) {
     return isAtOrBelowZero(report)
       ? selectByAnswer(askQuestion('isRainFreezing'), { yes: findFreezingWeather(codes), no: 'none' })
-      : selectByAnswer(askQuestion('isWingColdSoaked'), { yes: 'rainOnColdSoakedWing', no: 'none' });
+      : classifyRainAboveZero(precipitation, askQuestion);
   }
 
   const weather = findWeather(codes);

@@ -136,6 +136,31 @@ describe('decodeMetar', () => {
     expect(decodeMetar(text, NOW)).toMatchObject({ temperatureC: -7, reportCount: 3 });
   });
 
+  it.each(['1/2SM', '1 1/2SM', '0800', 'CAVOK'])(
+    'finds a newer report that has no wind before %s',
+    (visibility) => {
+      expect(decodeMetar(`${REPORT}\nKBUF 091121Z ${visibility} M07/M08`, NOW).temperatureC).toBe(-7);
+    },
+  );
+
+  it('does not apply the remarks of a following report that has no wind', () => {
+    const text = `${REPORT}\nKROC 091054Z 2SM -SN M05/M08 RMK SFC VIS 3`;
+
+    expect(decodeMetar(text, NOW, 'KBUF').visibility).toEqual({ value: 1.5, unit: 'SM' });
+  });
+
+  it.each([
+    ['CCA', 'CCB'],
+    ['CCB', 'CCA'],
+  ])('prefers the later correction when %s precedes %s', (firstMark, secondMark) => {
+    const groupsByMark = { CCA: 'M08/M10', CCB: 'M09/M10' };
+    const text = [firstMark, secondMark]
+      .map((mark) => `CYUL 091100Z ${mark} 27012KT 1SM ${groupsByMark[mark]}`)
+      .join('\n');
+
+    expect(decodeMetar(text, NOW).temperatureC).toBe(-9);
+  });
+
   it('prefers a correction to the report that it corrects', () => {
     expect(decodeMetar(`${REPORT}\nKBUF 091054Z COR 27012KT 1SM M09/M10`, NOW).temperatureC).toBe(-9);
   });

@@ -32,20 +32,27 @@ interface MetarRefusal {
 }
 
 type DecodedMetar = MetarReport | MetarRefusal;
+type DatedReport = ReportText & { observedAt: Date };
 
 function createRefusal(reason: MetarRefusalReason, stations: string[] = []): MetarRefusal {
   return { kind: 'refusal', reason, stations, temperatureC: null, visibility: null, weatherGroups: [] };
 }
 
-/** A correction supersedes a report of the same time. Returns null if any time is invalid, as the order is then unknown. */
-function findNewestReport(reports: ReportText[], now: Date): (ReportText & { observedAt: Date }) | null {
-  let newestReport = null;
-  for (const report of reports) {
-    const observedAt = resolveObservationTime(report.timeGroup, now);
+/** Of two reports with the same time, the one with the later correction mark applies. */
+function doesSupersede(report: DatedReport, otherReport: DatedReport): boolean {
+  const differenceMs = report.observedAt.getTime() - otherReport.observedAt.getTime();
+  return differenceMs === 0 ? report.correctionMark > otherReport.correctionMark : differenceMs > 0;
+}
+
+/** Returns null if any time is invalid, because the order of `reports` is then unknown. */
+function findNewestReport(reports: ReportText[], now: Date): DatedReport | null {
+  let newestReport: DatedReport | null = null;
+  for (const reportText of reports) {
+    const observedAt = resolveObservationTime(reportText.timeGroup, now);
     if (observedAt === null) return null;
 
-    const leadMs: number = newestReport ? observedAt.getTime() - newestReport.observedAt.getTime() : Infinity;
-    if (leadMs > 0 || (leadMs === 0 && report.isCorrection)) newestReport = { ...report, observedAt };
+    const report = { ...reportText, observedAt };
+    if (newestReport === null || doesSupersede(report, newestReport)) newestReport = report;
   }
   return newestReport;
 }

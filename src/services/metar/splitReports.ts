@@ -2,7 +2,8 @@ export interface ReportText {
   station: string;
   /** DDHHMM in UTC. */
   timeGroup: string;
-  isCorrection: boolean;
+  /** "COR", or "CCA", "CCB" and so on for successive corrections. Empty for an original report. */
+  correctionMark: string;
   /** The text between the time and the remarks. */
   bodyText: string;
   remarksText: string;
@@ -20,8 +21,9 @@ const SEPARATOR_PATTERN = /(?:[\s"'“”‘’;]|[.,](?!\d))+/g;
 
 /** Captures the report type, the station, the time, and the next group without consuming it. */
 const HEADER_PATTERN =
-  /\b((?:(?:METAR|SPECI|TAF|AMD|COR):? ){0,3})([A-Z][A-Z\d]{3}) (?:(?:METAR|SPECI|COR) )?(\d{6})Z?\b(?= ?(\S*))/g;
-const OPENING_GROUP_PATTERN = /^(?:AUTO|COR|CC[A-Z]|NIL)|(?:KT|MPS|KMH)$/;
+  /\b((?:(?:METAR|SPECI|TAF|AMD|COR):? ){0,3})([A-Z][A-Z\d]{3}) (?:(?:METAR|SPECI|COR) )?(\d{6})Z?\b(?= ?((?:\d )?\S*))/g;
+/** A report modifier, the wind, or the visibility of a report without wind. */
+const OPENING_GROUP_PATTERN = /^(?:AUTO|COR|CC[A-Z]|NIL|CAVOK|\d{4}$)|(?:KT|MPS|KMH|\dSM)$/;
 const VALIDITY_PERIOD_PATTERN = /\b\d{4}\/\d{4}\b/;
 const FORECAST_TYPE_PATTERN = /TAF:? (?:AMD |COR )*$/;
 const REPORT_END_PATTERN = /=|\bTAF\b/;
@@ -54,8 +56,8 @@ export function splitReports(rawText: string): SplitText {
       .slice(header.index + headerText.length, headers[headerIndex + 1]?.index)
       .split(REPORT_END_PATTERN, 1);
     const [bodyText = '', ...remarks] = content.split('RMK');
-    const isCorrection = CORRECTION_PATTERN.test(headerText + bodyText);
-    return [{ station, timeGroup, isCorrection, bodyText, remarksText: remarks.join('').trim() }];
+    const correctionMark = CORRECTION_PATTERN.exec(headerText + bodyText)?.[0] ?? '';
+    return [{ station, timeGroup, correctionMark, bodyText, remarksText: remarks.join('').trim() }];
   });
   return { reports, hasForecast: /\bTAF\b/.test(text) || VALIDITY_PERIOD_PATTERN.test(text) };
 }

@@ -49,13 +49,12 @@ function getOutcome(dataset: Dataset, report: MetarReport, askQuestion: AskQuest
   const precipitation = resolvePrecipitation(report, askQuestion);
   if (precipitation === null) return { kind: 'temperatureOnly', temperatureC, reason: 'unanswered' };
 
-  const codes = precipitation.map(({ code }) => code);
-  const weather = classifyWeather(codes, report, askQuestion);
+  const weather = classifyWeather(precipitation, report, askQuestion);
   if (weather === 'unanswered') return { kind: 'temperatureOnly', temperatureC, reason: 'unanswered' };
   if (weather === 'none') return { kind: 'temperatureOnly', temperatureC, reason: 'noIcingCondition' };
 
   const reportedIntensity = getIntensities(weather).length > 0 ? getReportedIntensity(precipitation) : null;
-  if (reportedIntensity === null || !codes.includes('SN')) {
+  if (reportedIntensity === null || !precipitation.some(({ code }) => code === 'SN')) {
     return {
       kind: 'conditions',
       conditions: { weather, intensity: reportedIntensity, temperatureC },
