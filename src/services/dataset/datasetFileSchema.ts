@@ -137,12 +137,15 @@ const visibilityRowSchema = z.object({
   intensity: z.enum(INTENSITIES),
 });
 
-export const DATASET_FILE_SCHEMA: z.ZodType<DatasetFile> = z.object({
-  edition: EDITION_SCHEMA,
-  loutBufferC: createRangeSchema(0, 20),
-  fluids: z.array(fluidSchema).min(1),
-  holdoverTables: z.array(holdoverTableSchema).min(1),
-  degreeSpecificTables: z.array(degreeSpecificTableSchema),
-  allowanceTables: z.array(allowanceTableSchema),
-  visibilityTable: z.object({ table: text, page: text, rows: z.array(visibilityRowSchema) }),
-});
+/** Compiled, because a downloaded file has thousands of cells and is validated at each launch. */
+export const DATASET_FILE_SCHEMA: z.ZodType<DatasetFile> = z.compile(
+  z.object({
+    edition: EDITION_SCHEMA,
+    loutBufferC: createRangeSchema(0, 20),
+    fluids: z.array(fluidSchema).min(1),
+    holdoverTables: z.array(holdoverTableSchema).min(1),
+    degreeSpecificTables: z.array(degreeSpecificTableSchema),
+    allowanceTables: z.array(allowanceTableSchema),
+    visibilityTable: z.object({ table: text, page: text, rows: z.array(visibilityRowSchema) }),
+  }),
+);

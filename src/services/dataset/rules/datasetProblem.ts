@@ -15,7 +15,9 @@ export function prefixProblems(prefix: string, report: ReportProblem): ReportPro
 
 /** Calls `visit` once for each unordered pair of `items`. */
 export function forEachPair<Item>(items: readonly Item[], visit: (first: Item, second: Item) => void): void {
-  items.forEach((second, index) => items.slice(0, index).forEach((first) => visit(first, second)));
+  items.forEach((second, index) => {
+    for (const first of items.slice(0, index)) visit(first, second);
+  });
 }
 
 export function doBandsOverlap(firstText: string, secondText: string): boolean {
