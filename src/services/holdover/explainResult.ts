@@ -1,6 +1,6 @@
 import type { Dataset } from '../dataset/createDataset';
 import type { Caution, HoldoverQuery, NoHoldoverReason } from './holdoverTypes';
-import { getLoutRange, getSpeedClass } from './lout';
+import { getLoutRange } from './lout';
 import { formatTemperature } from './temperature';
 import { isIcePelletWeather, isSnowWeather, isTakeOffProhibited } from './weather';
 
@@ -46,7 +46,7 @@ function explainBrandRequired(query: HoldoverQuery): string {
 
 /** Returns the LOUT that a `belowLout` result failed, in °C as published. */
 export function formatLout(dataset: Dataset, query: HoldoverQuery): string {
-  const loutRange = getLoutRange(dataset, query, getSpeedClass(query.rotationSpeed));
+  const loutRange = getLoutRange(dataset, query);
   return loutRange ? formatTemperature(loutRange.coldestC, 'C') : '';
 }
 

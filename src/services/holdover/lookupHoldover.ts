@@ -3,7 +3,7 @@ import type { Restriction } from '../dataset/vocabulary';
 import { findDegreeSpecificRange, findHoldoverTable, findStandardCell } from './findTableCell';
 import type { Caution, Conditions, HoldoverQuery, HoldoverResult } from './holdoverTypes';
 import { lookupAllowance } from './lookupAllowance';
-import { getLoutRange, getSpeedClass, type LoutRange } from './lout';
+import { getLoutRange, type LoutRange } from './lout';
 import { isTemperatureInRange } from './temperature';
 import { isIcePelletWeather, isTakeOffProhibited } from './weather';
 
@@ -62,7 +62,7 @@ export function lookupHoldover(dataset: Dataset, query: HoldoverQuery): Holdover
     return { kind: 'noHoldover', reason: 'brandRequired' };
   }
 
-  const loutRange = getLoutRange(dataset, query, getSpeedClass(query.rotationSpeed));
+  const loutRange = getLoutRange(dataset, query);
   if (!loutRange) return { kind: 'noHoldover', reason: 'mixtureNotListed' };
   if (query.temperatureC < loutRange.coldestC) return { kind: 'noHoldover', reason: 'belowLout' };
   if (query.temperatureC < loutRange.warmestC && query.fluidType !== 'I') {

@@ -1,63 +1,59 @@
 import type { Dataset } from '../dataset/createDataset';
-import type { Fluid, FluidListing } from '../dataset/datasetFile';
-import type { Mixture, RotationSpeed, SpeedClass } from '../dataset/vocabulary';
-import type { FluidSelection } from './holdoverTypes';
+import type { Fluid } from '../dataset/datasetFile';
+import type { RotationSpeed, SpeedClass } from '../dataset/vocabulary';
+import type { HoldoverQuery } from './holdoverTypes';
 
-/** The LOUTs of every listed fluid that a `FluidSelection` can stand for. A brand has one. */
+/** The LOUTs of every listed fluid that matches a query. For a brand both limits are equal. */
 export interface LoutRange {
   warmestC: number;
   coldestC: number;
   isTestedInSpeedClass: boolean;
 }
 
-const loutRangeCaches = new WeakMap<Dataset, Map<string, LoutRange | null>>();
+const genericRangeCaches = new WeakMap<Dataset, Map<string, LoutRange | null>>();
 
 export function getSpeedClass(rotationSpeed: RotationSpeed): SpeedClass {
   return rotationSpeed === 'high100' || rotationSpeed === 'high115' ? 'high' : rotationSpeed;
 }
 
-/** A fluid that was not tested in `speedClass` uses its warmest tested LOUT. */
-function getLoutC({ loutC }: FluidListing, speedClass: SpeedClass): number {
-  return loutC[speedClass] ?? Math.max(...Object.values(loutC).filter((value) => value !== null));
+/** A fluid that was not tested in the speed class of `query` uses its warmest tested LOUT. */
+function getBrandRange(dataset: Dataset, fluid: Fluid | undefined, query: HoldoverQuery): LoutRange | null {
+  if (fluid?.type !== query.fluidType) return null;
+  const listing = fluid.listings.find(({ mixture }) => fluid.type === 'I' || mixture === query.mixture);
+  if (!listing) return null;
+
+  const testedLoutC = listing.loutC[getSpeedClass(query.rotationSpeed)];
+  const publishedLoutC =
+    testedLoutC ?? Math.max(...Object.values(listing.loutC).filter((value) => value !== null));
+  const loutC = publishedLoutC + dataset.loutBufferC;
+  return { warmestC: loutC, coldestC: loutC, isTestedInSpeedClass: testedLoutC !== null };
 }
 
-function getListings(fluid: Fluid, mixture: Mixture | null): FluidListing[] {
-  return fluid.listings.filter((listing) => fluid.type === 'I' || listing.mixture === mixture);
-}
+function computeGenericRange(dataset: Dataset, query: HoldoverQuery): LoutRange | null {
+  const ranges = dataset.fluids.flatMap((fluid) => getBrandRange(dataset, fluid, query) ?? []);
+  if (ranges.length === 0) return null;
 
-function computeLoutRange(
-  dataset: Dataset,
-  { fluidType, fluidId, mixture }: FluidSelection,
-  speedClass: SpeedClass,
-): LoutRange | null {
-  const fluids = fluidId === null ? dataset.fluids : [dataset.fluidsById.get(fluidId)];
-  const listings = fluids.flatMap((fluid) => (fluid?.type === fluidType ? getListings(fluid, mixture) : []));
-  if (listings.length === 0) return null;
-
-  const loutsC = listings.map((listing) => getLoutC(listing, speedClass) + dataset.loutBufferC);
   return {
-    warmestC: Math.max(...loutsC),
-    coldestC: Math.min(...loutsC),
-    isTestedInSpeedClass: listings.every((listing) => listing.loutC[speedClass] !== null),
+    warmestC: Math.max(...ranges.map((range) => range.warmestC)),
+    coldestC: Math.min(...ranges.map((range) => range.coldestC)),
+    isTestedInSpeedClass: ranges.every((range) => range.isTestedInSpeedClass),
   };
 }
 
-/** Returns null when no fluid is listed for `selection`. */
-export function getLoutRange(
-  dataset: Dataset,
-  selection: FluidSelection,
-  speedClass: SpeedClass,
-): LoutRange | null {
-  let cache = loutRangeCaches.get(dataset);
-  if (!cache) {
-    cache = new Map();
-    loutRangeCaches.set(dataset, cache);
-  }
-  const key = `${selection.fluidType} ${selection.fluidId} ${selection.mixture} ${speedClass}`;
-  let loutRange = cache.get(key);
-  if (loutRange === undefined) {
-    loutRange = computeLoutRange(dataset, selection, speedClass);
-    cache.set(key, loutRange);
-  }
-  return loutRange;
+/** Cached, because a generic range depends on every listed fluid. */
+function getGenericRange(dataset: Dataset, query: HoldoverQuery): LoutRange | null {
+  const cache = genericRangeCaches.get(dataset) ?? new Map<string, LoutRange | null>();
+  genericRangeCaches.set(dataset, cache);
+
+  const key = `${query.fluidType} ${query.mixture} ${query.rotationSpeed}`;
+  const range = cache.get(key) ?? computeGenericRange(dataset, query);
+  cache.set(key, range);
+  return range;
+}
+
+/** Returns null when no listed fluid has the type, brand and mixture of `query`. */
+export function getLoutRange(dataset: Dataset, query: HoldoverQuery): LoutRange | null {
+  return query.fluidId === null
+    ? getGenericRange(dataset, query)
+    : getBrandRange(dataset, dataset.fluidsById.get(query.fluidId), query);
 }
