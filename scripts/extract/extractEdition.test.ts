@@ -93,18 +93,23 @@ it('reports a validated fluid that is not listed', () => {
   expect(notices).toContainEqual(expect.stringContaining('Page 4: Withdrawn has a validation status'));
 });
 
-it.each([
+describe.each([
   ['another spelling', { manufacturer: 'ACME', name: 'SUPER-SHIELD™' }],
   ['a former manufacturer name', { manufacturer: 'Apex', name: 'Super Shield®' }],
-])('keeps the id of a fluid known under %s, and lists only the other as new', (_title, names) => {
+])('a fluid that the previous edition has under %s', (_title, names) => {
   const extraction = extractEdition(createGuidelinePages(), [
     { fluid_id: 'stable-id', fluid_type: 'IV', ...names },
   ]);
 
-  expect(extraction.records.holdoverTimes.at(-1).fluid_id).toBe('stable-id');
-  expect(extraction.notices.filter((notice) => notice.startsWith('New'))).toEqual([
-    'New fluid: Type IV Acme Ltd. Shield (acme-shield)',
-  ]);
+  it('keeps its id', () => {
+    expect(extraction.records.holdoverTimes.at(-1).fluid_id).toBe('stable-id');
+  });
+
+  it('is not listed as new', () => {
+    expect(extraction.notices.filter((notice) => notice.startsWith('New'))).toEqual([
+      'New fluid: Type IV Acme Ltd. Shield (acme-shield)',
+    ]);
+  });
 });
 
 it.each([
@@ -126,6 +131,6 @@ it.each([
   ['Page 7: unknown column', '|Night', '|Dusk'],
   ['Page 7: row without 4 intensities', '|Moderate|Heavy', '|Heavy'],
   ['Page 8: unknown LOUT: "22"', '|-22|', '|22|'],
-])('stops with: %s', (expectedMessage, pattern, replacement) => {
+])('throws "%s"', (expectedMessage, pattern, replacement) => {
   expect(() => extractEdition(createGuidelinePages(pattern, replacement), [])).toThrow(expectedMessage);
 });

@@ -39,7 +39,7 @@ export function createFluidId(manufacturer: string, name: string): string {
   return (nameWords[0] === manufacturerKey ? nameWords : [manufacturerKey, ...nameWords]).join('-');
 }
 
-/** `brandTitle` is a manufacturer and a name. The longest name wins, since one name may end with another. */
+/** `brandTitle` is a manufacturer and a name. Returns the longest match, since one name may end with another. */
 export function findFluidByBrandTitle(
   fluids: FluidRecord[],
   fluidType: FluidType,

@@ -1,4 +1,4 @@
-import { doBandsOverlap } from '../../../src/services/dataset/rules/datasetProblem';
+import { doBandsOverlap } from '../../../src/services/dataset/temperatureBand';
 import { getRecordKey, groupBy } from '../groupBy';
 
 /** In the order of the report. */

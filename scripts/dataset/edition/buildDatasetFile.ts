@@ -32,6 +32,7 @@ const FLUID_COLUMNS = [
   'name',
   'glycol',
   'test_expiry_date',
+  'allowance_group',
 ] as const;
 const TIME_TABLE_COLUMNS = ['fluid_type', 'fluid_id', 'flaps', 'speed_class'] as const;
 
@@ -53,7 +54,7 @@ function buildGroups<Source extends { location: string }, Built extends object>(
 }
 
 function buildFluids(records: FluidRecord[]): Fluid[] {
-  return buildGroups(records, [...FLUID_COLUMNS, 'allowance_group'], (first, group) => ({
+  return buildGroups(records, FLUID_COLUMNS, (first, group) => ({
     id: first.fluid_id,
     type: first.fluid_type,
     manufacturer: first.manufacturer,

@@ -106,15 +106,22 @@ describe('writing', () => {
     expect(readDatasetFile(edition.outputDirectory)).toEqual(bundledFile);
   });
 
-  it('escapes text that a spreadsheet would run as a formula, and reads it back', () => {
-    const records = readEditionDirectory(edition.directory);
-    records.fluids[0].name = '=1+1';
-    writeEditionDirectory(edition.outputDirectory, records);
+  describe('text that a spreadsheet would run as a formula', () => {
+    beforeEach(() => {
+      const records = readEditionDirectory(edition.directory);
+      records.fluids[0].name = '=1+1';
+      writeEditionDirectory(edition.outputDirectory, records);
+    });
 
-    expect(readFileSync(join(edition.outputDirectory, 'fluids.csv'), 'utf8')).toContain(
-      ",'=1+1,EG,2032-06-01,70/30,-30.5,",
-    );
-    expect(readEditionDirectory(edition.outputDirectory).fluids[0].name).toBe('=1+1');
+    it('is escaped', () => {
+      expect(readFileSync(join(edition.outputDirectory, 'fluids.csv'), 'utf8')).toContain(
+        ",'=1+1,EG,2032-06-01,70/30,-30.5,",
+      );
+    });
+
+    it('is read back unchanged', () => {
+      expect(readEditionDirectory(edition.outputDirectory).fluids[0].name).toBe('=1+1');
+    });
   });
 
   it('keeps a file that has other content', () => {

@@ -16,7 +16,7 @@ export interface PdfPage {
   /** The text outside the structure tree: the page header and footer. */
   untaggedText: string;
   paragraphs: PdfText[];
-  /** The table rows. Empty and merged cells are omitted, so only its position tells a cell's column. */
+  /** The table rows. Empty and merged cells are omitted, so a cell's column follows from its position only. */
   rows: PdfText[][];
 }
 

@@ -28,7 +28,7 @@ export const aircraftSlice = createSlice({
     setCurrentAircraft(state, { payload: aircraftId }: PayloadAction<string>) {
       state.selectedId = aircraftId;
     },
-    /** No other aircraft is selected in its place, because that would change the times unasked. */
+    /** Selects no other aircraft, because that would change the times without user input. */
     deleteAircraft(state, { payload: aircraftId }: PayloadAction<string>) {
       state.fleet = state.fleet.filter(({ id }) => id !== aircraftId);
       if (state.selectedId === aircraftId) state.selectedId = null;

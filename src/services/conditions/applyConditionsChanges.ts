@@ -11,7 +11,7 @@ function sharesIntensity(previous: Weather | null, next: Weather | null): boolea
 }
 
 /** Returns the visibility range that a chosen snow intensity stands for, or null when none is shown. */
-function getChosenRange(dataset: Dataset, input: ConditionsInput): string | null {
+export function getChosenRange(dataset: Dataset, input: ConditionsInput): string | null {
   const { weather, intensitySource, lighting, temperatureC } = input;
   if (weather === null || !isSnowWeather(weather) || intensitySource?.kind !== 'chosen') return null;
   if (lighting === null || temperatureC === null) return null;

@@ -9,7 +9,7 @@ import type { Authority, Publisher } from './vocabulary';
 
 const getUpdatedDataset = weakMapMemoize(createDataset);
 
-/** Of a stored and a bundled set the newer applies, since an app update can overtake a download. */
+/** Returns the newer of the downloaded and the bundled edition: an app update can bundle a later one. */
 export function selectDataset(state: RootState, authority: Authority): Dataset {
   const publisher = getPublisher(authority);
   const { activeFile } = state.datasetUpdates[publisher];

@@ -1,6 +1,6 @@
 import { applyTimeout } from '../async/applyTimeout';
 import { SECOND_MS } from '../clock/Clock';
-import { applyConditionsChanges } from '../conditions/applyConditionsChanges';
+import { getChosenRange } from '../conditions/applyConditionsChanges';
 import { selectCalculatorDataset } from '../conditions/conditionsSelectors';
 import { setConditionsForm } from '../conditions/conditionsSlice';
 import { serializeRecord } from '../storage/recordFormat';
@@ -69,9 +69,10 @@ export function checkForUpdates(): AppThunk<Promise<UpdateOutcome>> {
 function revalidateConditions(previousDataset: Dataset): AppThunk {
   return (dispatch, getState) => {
     const form = getState().conditions.calculator;
-    const input = applyConditionsChanges(form.input, {}, (candidate) =>
-      candidate === form.input ? previousDataset : selectCalculatorDataset(getState()),
-    );
+    const range = getChosenRange(selectCalculatorDataset(getState()), form.input);
+    if (range === getChosenRange(previousDataset, form.input)) return;
+
+    const input = { ...form.input, intensitySource: null };
     dispatch(setConditionsForm({ target: 'calculator', form: { ...form, input } }));
   };
 }

@@ -61,3 +61,12 @@ export function isInBand(bandText: string, temperatureC: number): boolean {
   if (temperatureC === band.coldLimitC) return band.includesColdLimit;
   return temperatureC < band.warmLimitC && temperatureC > band.coldLimitC;
 }
+
+export function doBandsOverlap(firstText: string, secondText: string): boolean {
+  const first = getTemperatureBand(firstText);
+  const second = getTemperatureBand(secondText);
+  const warmLimitC = Math.min(first.warmLimitC, second.warmLimitC);
+  const coldLimitC = Math.max(first.coldLimitC, second.coldLimitC);
+  if (warmLimitC !== coldLimitC) return warmLimitC > coldLimitC;
+  return isInBand(firstText, warmLimitC) && isInBand(secondText, warmLimitC);
+}

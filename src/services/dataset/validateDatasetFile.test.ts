@@ -72,6 +72,11 @@ describe('holdover tables', () => {
     expectProblem('minimum 61 is above maximum 60');
   });
 
+  it.each([-1, 30.5, 1441, '30', null])('refuses %j as a maximum', (maxMinutes) => {
+    genericTable.rows[0].cells[0] = [0, maxMinutes];
+    expectProblem('cells.0.1');
+  });
+
   it('refuses an unknown restriction', () => {
     genericTable.rows[0].cells[0] = [30, 60, 'daylightOnly'];
     expectProblem('cells.0.2');

@@ -11,7 +11,7 @@ export const fluidSelectionSchema = z.object({
   mixture: z.enum(MIXTURES).nullable(),
 });
 
-/** A chosen mixture is never replaced, even when the new fluid does not list it: the lookup then says so. */
+/** Keeps the `previous` mixture even if the new fluid does not list it. The lookup then returns `mixtureNotListed`. */
 function getMixture(fluidType: FluidType, previous: FluidSelection | null): Mixture | null {
   return fluidType === 'I' ? null : (previous?.mixture ?? '100/0');
 }

@@ -3,13 +3,11 @@ import type { HoldoverCell, HoldoverTable, TableColumn } from '../dataset/datase
 import { isInBand } from '../dataset/temperatureBand';
 import type { Conditions, HoldoverQuery } from './holdoverTypes';
 import { getSpeedClass } from './lout';
+import { isLightSnowWithRain } from './weather';
 
-/** Returns the index of the column that `conditions` read, or -1. */
+/** Returns the index of the column for `conditions`, or -1. */
 export function findColumnIndex(columns: TableColumn[], conditions: Conditions): number {
-  // Very light or light snow with light rain or drizzle reads light freezing rain (Tables p. 33, note 8).
-  const readsFreezingRain =
-    conditions.weather === 'snowWithRain' &&
-    (conditions.intensity === 'veryLight' || conditions.intensity === 'light');
+  const readsFreezingRain = isLightSnowWithRain(conditions);
   const weather = readsFreezingRain ? 'freezingRain' : conditions.weather;
   const intensity = readsFreezingRain ? 'light' : conditions.intensity;
 

@@ -38,7 +38,7 @@ export function lookupOverviewTimes(
   return times;
 }
 
-/** Compares with the minimum of the range, because that is the time which a crew can count on. */
+/** Compares with `minMinutes`, because `maxMinutes` applies only at the lowest precipitation rate (GI p. 13). */
 export function givesRequiredTime(time: MinuteRange, requiredMinutes: number): boolean {
   return time.minMinutes >= requiredMinutes;
 }

@@ -8,7 +8,7 @@ export interface MinuteRange {
   maxMinutes: number;
 }
 
-/** Stands for every holdover figure while the season is not subscribed. */
+/** Replaces every holdover figure while the season is not subscribed. */
 export const MASKED_TIME = '•:••';
 
 export function getMinuteRange(result: TimedResult): MinuteRange {

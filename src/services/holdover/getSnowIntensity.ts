@@ -24,7 +24,7 @@ export function getVisibilityColumn(
 }
 
 /** Compares in the unit of `visibility`: the table's metre and mile limits are not exact conversions. */
-export function findVisibilityRow(dataset: Dataset, observation: SnowObservation): VisibilityRow {
+export function getSnowIntensity(dataset: Dataset, observation: SnowObservation): Intensity {
   const { value, unit } = observation.visibility;
   const matchingRow = getVisibilityColumn(dataset, observation).find(
     (row) => value <= getMaxVisibility(row, unit),
@@ -34,9 +34,5 @@ export function findVisibilityRow(dataset: Dataset, observation: SnowObservation
       `No visibility row for visibility ${value} ${unit} at temperatureC ${observation.temperatureC}`,
     );
   }
-  return matchingRow;
-}
-
-export function getSnowIntensity(dataset: Dataset, observation: SnowObservation): Intensity {
-  return findVisibilityRow(dataset, observation).intensity;
+  return matchingRow.intensity;
 }

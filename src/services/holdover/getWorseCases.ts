@@ -18,7 +18,7 @@ function getColderBandTemperatureC(band: string): number | null {
   return includesColdLimit ? Math.ceil(coldLimitC) - 1 : Math.floor(coldLimitC);
 }
 
-/** Looks up what remains if the snow becomes one step heavier, and if the temperature drops one band. */
+/** Repeats the lookup of `query` with the next heavier snow intensity, and with the next colder band. */
 export function getWorseCases(dataset: Dataset, query: HoldoverQuery, result: TimedResult): WorseCase[] {
   const changedQueries: Omit<WorseCase, 'result'>[] = [];
 

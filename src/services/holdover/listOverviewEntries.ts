@@ -40,7 +40,7 @@ function listBrandChoices(fluid: Fluid): FluidChoice[] {
 }
 
 function listGenericChoices(fluidType: FluidType, fluids: Fluid[]): FluidChoice[] {
-  // Type III has no generic table, so its brands stand in the comparison of types.
+  // Type III has no generic table, so the generic section lists its brands.
   if (fluidType === 'III') {
     return fluids.flatMap(listBrandChoices).map(({ title, selection }) => ({
       title: `Type III ${selection.mixture}`,
@@ -69,7 +69,7 @@ function createSection(sectionTitle: string, choices: FluidChoice[]): OverviewEn
   }));
 }
 
-/** The order does not depend on the weather, so a row stays under the finger while the conditions change. */
+/** The order does not depend on the weather, so an entry keeps its index when the conditions change. */
 export function listOverviewEntries(dataset: Dataset, favouriteIds: string[]): OverviewEntry[] {
   const getFluids = (fluidType: FluidType): Fluid[] =>
     dataset.fluids.filter((fluid) => fluid.type === fluidType);

@@ -74,7 +74,7 @@ describe('temperature limits', () => {
     [-8.1, 'below -8 to -14'],
     [-25, 'below -18 to -25'],
     [-25.1, 'below -25 to -28.5'],
-  ])('places %d °C in the band "%s"', (temperatureC, expectedBand) => {
+  ])('assigns %d °C to the band "%s"', (temperatureC, expectedBand) => {
     expect(lookupResult({ ...LAUNCH, temperatureC }).band).toBe(expectedBand);
   });
 
@@ -83,7 +83,7 @@ describe('temperature limits', () => {
     [-40, 'holdover'],
     [-40.1, 'temperatureOutOfRange'],
     [NaN, 'temperatureOutOfRange'],
-  ])('answers Type I at %d °C with %s', (temperatureC, expectedOutcome) => {
+  ])('for Type I at %d °C returns %s', (temperatureC, expectedOutcome) => {
     expect(lookupOutcome({ ...TYPE_I, temperatureC })).toBe(expectedOutcome);
   });
 
@@ -96,7 +96,7 @@ describe('temperature limits', () => {
     ['snowWithRain', 'moderate', 0, 'temperatureRestriction'],
     ['rainOnColdSoakedWing', null, 0.1, 'holdover'],
     ['rainOnColdSoakedWing', null, 0, 'temperatureRestriction'],
-  ])('answers %s (%s) at %d °C with %s', (weather, intensity, temperatureC, expectedOutcome) => {
+  ])('for %s (%s) at %d °C returns %s', (weather, intensity, temperatureC, expectedOutcome) => {
     expect(lookupOutcome({ weather, intensity, temperatureC })).toBe(expectedOutcome);
   });
 });
@@ -118,7 +118,7 @@ describe('LOUT', () => {
     ['generic Type IV', -23.1, 'brandRequired', {}],
     ['generic Type IV', -30, 'brandRequired', {}],
     ['generic Type IV', -31, 'belowLout', {}],
-  ])('answers %s at %d °C with %s', (_title, temperatureC, expectedOutcome, overrides) => {
+  ])('for %s at %d °C returns %s', (_title, temperatureC, expectedOutcome, overrides) => {
     expect(lookupOutcome({ ...overrides, temperatureC })).toBe(expectedOutcome);
   });
 });
@@ -134,7 +134,7 @@ describe('results without a time', () => {
     ['an unknown brand', 'mixtureNotListed', { ...FROST, fluidId: 'withdrawn-fluid' }],
     ['a brand of another type', 'mixtureNotListed', { ...LAUNCH, fluidType: 'II' }],
     ['a mixture below its last band', 'noMatchingRow', { mixture: '50/50', temperatureC: -3.3 }],
-  ])('answers %s with %s', (_title, expectedReason, overrides) => {
+  ])('for %s returns %s', (_title, expectedReason, overrides) => {
     expect(lookupResult(overrides)).toEqual({ kind: 'noHoldover', reason: expectedReason });
   });
 });
@@ -160,7 +160,7 @@ describe('allowance times', () => {
     ['middle speed', 'rotationSpeedTooLow', { rotationSpeed: 'middle' }],
     ['100 kt at -10 °C', 'allowance', { rotationSpeed: 'high100', temperatureC: -10 }],
     ['100 kt at -10.1 °C', 'rotationSpeedTooLow', { rotationSpeed: 'high100', temperatureC: -10.1 }],
-  ])('answers %s with %s', (_title, expectedOutcome, overrides) => {
+  ])('for %s returns %s', (_title, expectedOutcome, overrides) => {
     expect(lookupOutcome({ ...icePellets, ...overrides })).toBe(expectedOutcome);
   });
 });

@@ -14,7 +14,7 @@ export function getVisibilityBands(table: VisibilityTable): string[] {
   return [...new Set(table.rows.map(({ band }) => band))];
 }
 
-/** Finds the cell for a temperature band, where `findVisibilityRow` needs a temperature. */
+/** Finds the cell for a temperature band, whereas `getSnowIntensity` takes a temperature. */
 export function findVisibilityCell(
   table: VisibilityTable,
   { visibility, lighting, band }: { visibility: Visibility; lighting: Lighting; band: string },

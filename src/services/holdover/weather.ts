@@ -20,6 +20,11 @@ export function isSnowWeather(weather: Weather): boolean {
   return weather === 'snow' || weather === 'snowWithFreezingFog' || weather === 'snowWithRain';
 }
 
+/** True for the snow with rain that takes the times of light freezing rain (Tables p. 33, note 8). */
+export function isLightSnowWithRain({ weather, intensity }: Omit<Conditions, 'temperatureC'>): boolean {
+  return weather === 'snowWithRain' && (intensity === 'veryLight' || intensity === 'light');
+}
+
 export function getIntensities(weather: Weather): readonly Intensity[] {
   if (isSnowWeather(weather)) return INTENSITIES;
   if (weather === 'freezingRain' || isIcePelletWeather(weather)) return REPORTED_INTENSITIES;

@@ -1,6 +1,6 @@
 import type { IcePelletWeather, Intensity, Weather } from '../dataset/vocabulary';
 import type { Conditions } from './holdoverTypes';
-import { isIcePelletWeather } from './weather';
+import { isIcePelletWeather, isLightSnowWithRain } from './weather';
 
 export const WEATHER_LABELS: Record<Weather, string> = {
   activeFrost: 'Active frost',
@@ -52,8 +52,6 @@ export function formatWeather({ weather, intensity }: Omit<Conditions, 'temperat
   const intensityLabel = INTENSITY_LABELS[intensity];
   const components = isIcePelletWeather(weather) ? ICE_PELLET_COMPONENTS[weather][intensity] : undefined;
   if (components) return `${intensityLabel} ice pellets with ${components}`;
-  if (weather === 'snowWithRain' && (intensity === 'veryLight' || intensity === 'light')) {
-    return `${intensityLabel} snow with light rain or drizzle`;
-  }
+  if (isLightSnowWithRain({ weather, intensity })) return `${intensityLabel} snow with light rain or drizzle`;
   return `${intensityLabel} ${WEATHER_LABELS[weather].toLowerCase()}`;
 }

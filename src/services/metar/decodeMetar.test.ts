@@ -63,12 +63,15 @@ describe('decodeMetar', () => {
     expect(decodeGroups(`2SM -SN M02/M03 A2992 RMK ${remark}`).visibility).toEqual({ value, unit: 'SM' });
   });
 
-  it.each(['-SNFZDZ', '+TSGSRA', 'FZBCFG', '-FZRASNPL', '-VCTSSN'])('understands %s', (group) => {
-    expect(decodeGroups(`2000 ${group} M02/M03`)).toMatchObject({
-      weatherGroups: [group],
-      unreadableGroups: [],
-    });
-  });
+  it.each(['-SNFZDZ', '+TSGSRA', 'FZBCFG', '-FZRASNPL', '-VCTSSN'])(
+    'parses the weather group %s',
+    (group) => {
+      expect(decodeGroups(`2000 ${group} M02/M03`)).toMatchObject({
+        weatherGroups: [group],
+        unreadableGroups: [],
+      });
+    },
+  );
 
   it.each(['240V300', 'R22L/4000VP6000FT/D', 'R/SNOCLO', 'VCSH', 'BKN008///', '//////CB', 'VV///', 'NCD'])(
     'ignores %s before the temperature',
@@ -107,7 +110,7 @@ describe('decodeMetar', () => {
     ['2000 -SN M 02/M03', 'M'],
     ['2000 M02/M03 FZRA Q1001', 'FZRA'],
     ['2SM -SN M02/M03 A2992 RMK SFC VIS LOW', 'SFC VIS LOW'],
-  ])('in "%s" names %s as unreadable', (groups, unreadableGroup) => {
+  ])('in "%s" reports %s as unreadable', (groups, unreadableGroup) => {
     expect(decodeGroups(groups)).toMatchObject({ unreadableGroups: [unreadableGroup] });
   });
 
@@ -122,11 +125,11 @@ describe('decodeMetar', () => {
     ['a heading', `Buffalo 2027/01/09 10:54\n${REPORT}`],
     ['a TAF after it', `${REPORT}\n${FORECAST}`],
     ['a TAF before it', `${FORECAST}\n${REPORT}`],
-  ])('gives the same result for a report with %s', (_, text) => {
+  ])('gives the same result for a report with %s', (_title, text) => {
     expect(decodeMetar(text, NOW)).toEqual(decodeMetar(REPORT, NOW));
   });
 
-  it('does not take the time of the next report for a second report', () => {
+  it('does not parse the time of the next report as a header', () => {
     expect(decodeMetar(`${REPORT} LAST OBS/NEXT 091300Z`, NOW)).toMatchObject({ stations: ['KBUF'] });
   });
 

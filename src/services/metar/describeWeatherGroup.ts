@@ -29,7 +29,7 @@ const CODE_NAMES: Partial<Record<string, string>> = {
 
 const INTENSITY_PREFIXES: Partial<Record<string, string>> = { '-': 'light ', '+': 'heavy ' };
 
-/** Returns for example "Light snow and rain" for "-SHSNRA", or null if `group` is not understood. */
+/** Returns for example "Light snow and rain" for "-SHSNRA", or null if `group` cannot be parsed. */
 export function describeWeatherGroup(group: string): string | null {
   const weather = parseWeatherGroup(group);
   if (weather === null) return null;

@@ -11,7 +11,7 @@ export type MetarCaution =
   | 'lowerDirectionalVisibility'
   | 'freezingRainSensorOff';
 
-/** Checks each component, because `otherMixture` does not tell that it contains such weather (GI p. 13). */
+/** Checks each component, because the result `otherMixture` does not identify its components (GI p. 13). */
 function hasProhibitedComponent(report: MetarReport): boolean {
   return (
     hasHail(report) ||

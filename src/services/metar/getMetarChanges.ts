@@ -9,7 +9,7 @@ export function getMetarChanges(report: MetarReport, outcome: MetarOutcome): Par
 
   const hasBlowingSnow = getMetarCautions(report, outcome).includes('blowingSnow');
   if (outcome.kind === 'temperatureOnly') {
-    // The form's earlier weather is cleared, or it would pass for the weather of this report.
+    // `weather` is cleared so that the previous value is not mistaken for the weather of `report`.
     return { temperatureC: outcome.temperatureC, weather: null, intensitySource: null, hasBlowingSnow };
   }
 

@@ -2,7 +2,7 @@ import type { Lighting } from '../dataset/vocabulary';
 
 type YesOrNo = 'yes' | 'no';
 
-/** The pilot's answers to what a report cannot tell. */
+/** The pilot's answers to the questions that a report leaves open. */
 export interface MetarAnswers {
   unknownPrecipitation?: 'SN' | 'PL' | 'RA' | 'FZDZ' | 'FZRA' | 'unidentified';
   unknownFreezingPrecipitation?: 'FZDZ' | 'FZRA' | 'unidentified';

@@ -8,7 +8,7 @@ describe('resolveObservationTime', () => {
     ['before a month without that day', '301200', '2027-03-01T00:10Z', '2027-01-30T12:00Z'],
     ['issued minutes before a month starts', '010000', '2027-01-31T23:55Z', '2027-02-01T00:00Z'],
     ['in the previous month when it is hours ahead', '091500', '2027-01-09T11:35Z', '2026-12-09T15:00Z'],
-  ])('resolves a time %s', (_, timeGroup, now, expected) => {
+  ])('resolves a time %s', (_title, timeGroup, now, expected) => {
     expect(resolveObservationTime(timeGroup, new Date(now))).toEqual(new Date(expected));
   });
 

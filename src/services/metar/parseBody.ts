@@ -10,9 +10,9 @@ export interface MetarBody extends WeatherGroup {
   visibility: Visibility | null;
   /** A lower visibility in one direction. */
   minimumVisibility: Visibility | null;
-  /** The observed weather groups as written, understood or not. */
+  /** The observed weather groups as written, whether parsed or not. */
   weatherGroups: string[];
-  /** Groups that could hold observed weather and were not understood. */
+  /** Groups that could hold observed weather and could not be parsed. */
   unreadableGroups: string[];
   /** An automatic station could not observe the weather. */
   isWeatherMissing: boolean;
@@ -29,7 +29,7 @@ const VISIBILITY_PATTERN = /^(CAVOK|[MP]?\d{4}|\d+K?M|[MP]?\d[\d /.]*SM)(NDV|[NS
 const GROUP_PATTERN = /(?:\d )?[MP]?[\d/]+ ?SM(?= |$)|\S+/g;
 const MISSING_WEATHER_GROUP = '//';
 
-/** Groups that say nothing about the temperature, the visibility or the weather at the station. */
+/** Groups that do not report the temperature, the visibility or the weather at the station. */
 const IGNORED_GROUP_PATTERNS = Object.values({
   reportModifier: /^(?:AUTO|COR|RTD|NIL|CC[A-Z])$/,
   wind: WIND_PATTERN,
@@ -47,7 +47,7 @@ function isIgnoredGroup(group: string): boolean {
   return IGNORED_GROUP_PATTERNS.some((pattern) => pattern.test(group));
 }
 
-function parseTemperature(group: string): Pick<MetarBody, 'temperatureC' | 'isBelowZero'> {
+function parseTemperatureGroup(group: string): Pick<MetarBody, 'temperatureC' | 'isBelowZero'> {
   const signedText = TEMPERATURE_PATTERN.exec(group)?.[1]?.replace('M', '-');
   if (signedText === undefined) return { temperatureC: null, isBelowZero: false };
   // `|| 0` replaces the negative zero of "M00".
@@ -104,7 +104,7 @@ export function parseBody(bodyText: string): MetarBody {
   );
 
   const body: MetarBody = {
-    ...parseTemperature(trailingGroups[0] ?? ''),
+    ...parseTemperatureGroup(trailingGroups[0] ?? ''),
     visibility: null,
     minimumVisibility: null,
     weatherGroups: [],

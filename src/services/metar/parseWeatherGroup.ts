@@ -44,7 +44,7 @@ function getGroupIntensity(group: string): Intensity {
   return group.startsWith('+') ? 'heavy' : 'moderate';
 }
 
-/** Parses a present weather group such as "-SHSNRA". Returns null unless every letter of `group` is understood. */
+/** Parses a present weather group such as "-SHSNRA". Returns null unless all of `group` consists of known codes. */
 export function parseWeatherGroup(group: string): WeatherGroup | null {
   const phenomenaText = group.replace(/^[-+]/, '').replace(NEUTRAL_DESCRIPTOR_PATTERN, '');
   const codes = phenomenaText.match(PHENOMENON_PATTERN);

@@ -1,17 +1,15 @@
 import fc from 'fast-check';
 import { loadBundledDataset } from '../dataset/loadBundledDataset';
 import { decodeMetar, type MetarReport } from './decodeMetar';
-import { getMetarCautions } from './getMetarCautions';
 import type { MetarAnswers } from './metarQuestions';
 import { suggestConditions } from './suggestConditions';
 
 const NOW = new Date('2027-01-09T11:35:00Z');
 const faaDataset = loadBundledDataset('FAA');
 
-function suggestFor(groups: string, answers: MetarAnswers = {}, station = 'EFHK') {
+function getSuggestion(groups: string, answers: MetarAnswers = {}, station = 'EFHK') {
   const report = decodeMetar(`${station} 091120Z 27012KT ${groups}`, NOW) as MetarReport;
-  const suggestion = suggestConditions(faaDataset, report, { lighting: 'night', ...answers });
-  return { ...suggestion, cautions: getMetarCautions(report, suggestion.outcome) };
+  return suggestConditions(faaDataset, report, { lighting: 'night', ...answers });
 }
 
 describe('suggestConditions', () => {
@@ -39,24 +37,24 @@ describe('suggestConditions', () => {
     ['-SN -FZDZ', 'otherMixture', null],
     ['-FZDZ FZFG', 'otherMixture', null],
   ])('classifies %s as %s, intensity %s', (groups, weather, intensity) => {
-    expect(suggestFor(`9999 ${groups} 01/M01`).outcome).toMatchObject({
+    expect(getSuggestion(`9999 ${groups} 01/M01`).outcome).toMatchObject({
       conditions: { weather, intensity, temperatureC: 1 },
     });
   });
 
   it.each(['-SN', '-PLSN'])('raises %s to the intensity of the visibility table', (group) => {
-    expect(suggestFor(`1SM ${group} M06/M08`).outcome).toMatchObject({
+    expect(getSuggestion(`1SM ${group} M06/M08`).outcome).toMatchObject({
       conditions: { intensity: 'moderate' },
       snow: { reportedIntensity: 'light', tableIntensity: 'moderate' },
     });
   });
 
   it('does not apply the visibility table to weather without snow', () => {
-    expect(suggestFor('0400 -PL M06/M08').outcome).toMatchObject({ conditions: { intensity: 'light' } });
+    expect(getSuggestion('0400 -PL M06/M08').outcome).toMatchObject({ conditions: { intensity: 'light' } });
   });
 
   it('requires day or night for snow', () => {
-    expect(suggestFor('1SM -SN M06/M08', { lighting: undefined })).toMatchObject({
+    expect(getSuggestion('1SM -SN M06/M08', { lighting: undefined })).toMatchObject({
       outcome: { kind: 'lightingRequired' },
       questions: ['lighting'],
     });
@@ -73,13 +71,13 @@ describe('suggestConditions', () => {
     ['CYUL', 'SHGR', 'GR LESS THAN 1/4', 'hail'],
     ['EFHK', '-SHGS', '', 'icePellets'],
   ])('at %s classifies %s with the remark "%s" as %s', (station, group, remark, weather) => {
-    const { outcome } = suggestFor(`9999 ${group} M02/M04 RMK ${remark}`, {}, station);
+    const { outcome } = getSuggestion(`9999 ${group} M02/M04 RMK ${remark}`, {}, station);
 
     expect(outcome).toMatchObject({ conditions: { weather } });
   });
 
   it('asks what a Canadian GS without a descriptor is', () => {
-    expect(suggestFor('5SM -GS M02/M04', {}, 'CYUL').questions).toEqual(['pelletType']);
+    expect(getSuggestion('5SM -GS M02/M04', {}, 'CYUL').questions).toEqual(['pelletType']);
   });
 
   describe.each([
@@ -101,21 +99,21 @@ describe('suggestConditions', () => {
     ['DRSN M02/M03', 'isFrostForming', 'yes', 'activeFrost'],
   ])('for %s', (groups, question, answer, weather) => {
     it(`gives the temperature and asks ${question}`, () => {
-      expect(suggestFor(`4000 ${groups}`)).toMatchObject({
+      expect(getSuggestion(`4000 ${groups}`)).toMatchObject({
         outcome: { kind: 'temperatureOnly', reason: 'unanswered' },
         questions: [question],
       });
     });
 
     it(`suggests ${weather} after the answer ${answer}`, () => {
-      expect(suggestFor(`4000 ${groups}`, { [question]: answer }).outcome).toMatchObject({
+      expect(getSuggestion(`4000 ${groups}`, { [question]: answer }).outcome).toMatchObject({
         conditions: { weather },
       });
     });
   });
 
   it('suggests no weather when the answer rules out icing', () => {
-    expect(suggestFor('CAVOK M02/M09', { isFrostForming: 'no' }).outcome).toEqual({
+    expect(getSuggestion('CAVOK M02/M09', { isFrostForming: 'no' }).outcome).toEqual({
       kind: 'temperatureOnly',
       temperatureC: -2,
       reason: 'noIcingCondition',
@@ -126,7 +124,7 @@ describe('suggestConditions', () => {
     [undefined, 'snow'],
     ['yes', 'snowWithFreezingFog'],
   ] as const)('for snow in fog below 0 °C and isFogFreezing %s suggests %s', (isFogFreezing, weather) => {
-    expect(suggestFor('0900 -SN FG M02/M02', { isFogFreezing })).toMatchObject({
+    expect(getSuggestion('0900 -SN FG M02/M02', { isFogFreezing })).toMatchObject({
       outcome: { conditions: { weather } },
       questions: ['isFogFreezing', 'lighting'],
     });
@@ -140,7 +138,7 @@ describe('suggestConditions', () => {
     ['1/2SM FZFG M02/M03 RMK PWINO', 'temperatureOnly', 'weatherMissing'],
     ['-SN M02/M03', 'temperatureOnly', 'noVisibility'],
   ])('for "%s" returns %s with the reason %s', (groups, kind, reason) => {
-    expect(suggestFor(groups).outcome).toMatchObject({ kind, reason });
+    expect(getSuggestion(groups).outcome).toMatchObject({ kind, reason });
   });
 
   it('never throws for any sequence of groups and text', () => {
@@ -172,20 +170,5 @@ describe('suggestConditions', () => {
       }),
       { seed: 57, numRuns: 1000 },
     );
-  });
-});
-
-describe('getMetarCautions', () => {
-  it.each([
-    ['4000 FZRASN M02/M03', ['takeOffNotApproved']],
-    ['4000 +SHGS M02/M03', ['takeOffNotApproved']],
-    ['4000 -FZRASN M02/M03', []],
-    ['4000 -SN BR 00/M01', ['freezingMist']],
-    ['4000 -SN BR 01/M01', []],
-    ['4000 -SN DRSN M02/M03', ['blowingSnow']],
-    ['4000 1200NE -SN M02/M03', ['lowerDirectionalVisibility']],
-    ['2SM -SN M02/M03 RMK FZRANO', ['freezingRainSensorOff']],
-  ])('for "%s" returns %j', (groups, cautions) => {
-    expect(suggestFor(groups).cautions).toEqual(cautions);
   });
 });

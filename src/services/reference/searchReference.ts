@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import type { Dataset } from '../dataset/createDataset';
 import { getSearchTerms, matchesSearchTerms, normalizeSearchText } from '../text/searchText';
 import type { ReferenceEntry } from './referenceEntries';
@@ -12,8 +14,6 @@ interface IndexedDocument {
   headingWords: string;
   allWords: string;
 }
-
-const indexCache = new WeakMap<Dataset, IndexedDocument[]>();
 
 /** Returns the words of `text` with a space on both sides. "Take-off" gives "takeoff", "take" and "off". */
 function normalizeWords(text: string): string {
@@ -37,17 +37,16 @@ function indexDocument({ entry, keywords, bodyTexts }: SearchDocument): IndexedD
 }
 
 /** The first call takes about a frame, so the screen makes it while the keyboard opens. */
-export function loadSearchIndex(dataset: Dataset): IndexedDocument[] {
-  const searchIndex = indexCache.get(dataset) ?? listSearchDocuments(dataset).map(indexDocument);
-  indexCache.set(dataset, searchIndex);
-  return searchIndex;
-}
+export const loadSearchIndex = weakMapMemoize((dataset: Dataset): IndexedDocument[] =>
+  listSearchDocuments(dataset).map(indexDocument),
+);
 
 /**
  * Returns the entries that contain every word of `searchQuery`: first as whole words of the heading, then
  * anywhere in the heading, then at the start of a word of the body.
  */
 export function searchReference(dataset: Dataset, searchQuery: string): ReferenceEntry[] {
+  const searchIndex = loadSearchIndex(dataset);
   const searchTerms = getSearchTerms(searchQuery);
   const wholeWords = searchTerms.map((term) => ` ${term} `);
   const wordPrefixes = searchTerms.map((term) => ` ${term}`);
@@ -55,9 +54,7 @@ export function searchReference(dataset: Dataset, searchQuery: string): Referenc
   const wholeWordMatches: ReferenceEntry[] = [];
   const partialMatches: ReferenceEntry[] = [];
   const bodyMatches: ReferenceEntry[] = [];
-  for (const { headingMatch, bodyMatch, compactHeading, headingWords, allWords } of loadSearchIndex(
-    dataset,
-  )) {
+  for (const { headingMatch, bodyMatch, compactHeading, headingWords, allWords } of searchIndex) {
     if (matchesSearchTerms(headingWords, wholeWords)) wholeWordMatches.push(headingMatch);
     else if (matchesSearchTerms(compactHeading, searchTerms)) partialMatches.push(headingMatch);
     else if (matchesSearchTerms(allWords, wordPrefixes)) bodyMatches.push(bodyMatch);

@@ -1,5 +1,5 @@
 import type { TableSource } from '../../holdover/holdoverTypes';
-import { getTemperatureBand, isInBand } from '../temperatureBand';
+import { doBandsOverlap } from '../temperatureBand';
 
 export interface DatasetProblem {
   message: string;
@@ -18,15 +18,6 @@ export function forEachPair<Item>(items: readonly Item[], visit: (first: Item, s
   items.forEach((second, index) => {
     for (const first of items.slice(0, index)) visit(first, second);
   });
-}
-
-export function doBandsOverlap(firstText: string, secondText: string): boolean {
-  const first = getTemperatureBand(firstText);
-  const second = getTemperatureBand(secondText);
-  const warmLimitC = Math.min(first.warmLimitC, second.warmLimitC);
-  const coldLimitC = Math.max(first.coldLimitC, second.coldLimitC);
-  if (warmLimitC !== coldLimitC) return warmLimitC > coldLimitC;
-  return isInBand(firstText, warmLimitC) && isInBand(secondText, warmLimitC);
 }
 
 export function checkBandOverlap(

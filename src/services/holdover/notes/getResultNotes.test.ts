@@ -53,23 +53,32 @@ describe('getResultNotes for a holdover time', () => {
     expect(getHoldoverLines({ weather, fluidType: 'III' }).notes).toMatch(/sprayed unheated/);
   });
 
-  it('requires a listed fluid only for a generic table', () => {
+  it('cites the fluid list for a generic table', () => {
     expect(getHoldoverLines().notes).toMatch(/Table 61/);
+  });
+
+  it('omits the fluid list for a brand table', () => {
     expect(getHoldoverLines({ fluidId: 'brand' }).notes).not.toMatch(/Table 61/);
   });
 
-  it('states the -10 °C limit only where the table prints it', () => {
+  it('states the -10 °C limit of freezing rain for Type IV', () => {
     expect(getHoldoverLines({ weather: 'freezingRain' }).notes).toMatch(/colder than −10 °C/);
+  });
+
+  it('omits the -10 °C limit for Type III, whose tables have no such footnote', () => {
     expect(getHoldoverLines({ weather: 'freezingRain', fluidType: 'III' }).notes).not.toMatch(
       /colder than −10 °C/,
     );
   });
 
   it('explains that light snow with rain reads the light freezing rain column', () => {
-    const { notes } = getHoldoverLines({ weather: 'snowWithRain' });
+    expect(getHoldoverLines({ weather: 'snowWithRain' }).notes).toMatch(
+      /takes the times of light freezing rain/,
+    );
+  });
 
-    expect(notes).toMatch(/takes the times of light freezing rain/);
-    expect(notes).not.toMatch(/only above 0 °C/);
+  it('omits the 0 °C limit for light snow with rain', () => {
+    expect(getHoldoverLines({ weather: 'snowWithRain' }).notes).not.toMatch(/only above 0 °C/);
   });
 
   it('limits moderate snow with rain to temperatures above 0 °C', () => {
@@ -78,16 +87,20 @@ describe('getResultNotes for a holdover time', () => {
     );
   });
 
-  it('explains the adjusted tables only with flaps extended', () => {
+  it('explains the adjusted tables with flaps extended', () => {
     expect(getHoldoverLines({ flaps: 'extended' }).notes).toMatch(/76 %/);
+  });
+
+  it('omits the adjusted tables with flaps retracted', () => {
     expect(getHoldoverLines().notes).not.toMatch(/76 %/);
   });
 
-  it('keeps the standard notes beside the degree-specific guidance', () => {
-    const { notes } = getHoldoverLines({}, { isDegreeSpecific: true });
+  it('adds the guidance for a degree-specific time', () => {
+    expect(getHoldoverLines({}, { isDegreeSpecific: true }).notes).toMatch(/still current\. \[GI p\. 34\]/);
+  });
 
-    expect(notes).toMatch(/still current\. \[GI p\. 34\]/);
-    expect(notes).toContain(getHoldoverLines().notes);
+  it('keeps the standard notes for a degree-specific time', () => {
+    expect(getHoldoverLines({}, { isDegreeSpecific: true }).notes).toContain(getHoldoverLines().notes);
   });
 });
 
@@ -102,8 +115,11 @@ describe('getResultNotes for an allowance time', () => {
     );
   });
 
-  it('warns of a falling temperature only for mixtures with drizzle or rain', () => {
+  it('warns of a falling temperature for ice pellets with rain', () => {
     expect(getAllowanceLines({ weather: 'icePelletsWithRain' }, '71').notes).toMatch(/fall in temperature/);
+  });
+
+  it('omits the falling temperature for ice pellets with snow', () => {
     expect(getAllowanceLines({ weather: 'icePelletsWithSnow' }, '71').notes).not.toMatch(
       /fall in temperature/,
     );
@@ -117,11 +133,14 @@ describe('getResultNotes for an allowance time', () => {
 });
 
 describe('getResultNotes without a time', () => {
-  it('gives the heavy snow procedure, which does not prohibit take-off', () => {
-    const { notes, cautions } = getNoHoldoverLines({ intensity: 'heavy' });
+  it('gives the heavy snow procedure', () => {
+    expect(getNoHoldoverLines({ intensity: 'heavy' }).notes).toMatch(
+      /5 minutes before take-off\. \[GI p\. 16\]/,
+    );
+  });
 
-    expect(notes).toMatch(/5 minutes before take-off\. \[GI p\. 16\]/);
-    expect(cautions).not.toMatch(/not approved/);
+  it('does not prohibit take-off in heavy snow', () => {
+    expect(getNoHoldoverLines({ intensity: 'heavy' }).cautions).not.toMatch(/not approved/);
   });
 
   it.each([

@@ -1,5 +1,6 @@
 import { HOLDOVER_WEATHERS, ICE_PELLET_WEATHERS } from '../../dataset/vocabulary';
 import type { HoldoverQuery, HoldoverResult, HoldoverTime } from '../holdoverTypes';
+import { isLightSnowWithRain } from '../weather';
 import { getAllowanceTableGuidance } from './allowanceTableGuidance';
 import { DEGREE_SPECIFIC_NOTES } from './commonNotes';
 import type { Guidance } from './guidelineNote';
@@ -8,8 +9,8 @@ import { getNoHoldoverGuidance } from './noHoldoverGuidance';
 
 function getHoldoverTimeGuidance(query: HoldoverQuery, result: HoldoverTime): Guidance {
   const { page } = result.source;
-  const isLightSnowWithRain = query.weather === 'snowWithRain' && query.intensity !== 'moderate';
-  const columnWeather = isLightSnowWithRain ? 'freezingRain' : query.weather;
+  const readsFreezingRain = isLightSnowWithRain(query);
+  const columnWeather = readsFreezingRain ? 'freezingRain' : query.weather;
   const hasGenericTableOnly = query.fluidType === 'I' || query.weather === 'activeFrost';
 
   const { notes, cautions } = getHoldoverTableGuidance({
@@ -22,7 +23,7 @@ function getHoldoverTimeGuidance(query: HoldoverQuery, result: HoldoverTime): Gu
   return {
     notes: [
       ...(result.isDegreeSpecific ? DEGREE_SPECIFIC_NOTES : []),
-      ...(isLightSnowWithRain ? getLightSnowWithRainNotes(page) : []),
+      ...(readsFreezingRain ? getLightSnowWithRainNotes(page) : []),
       ...notes,
     ],
     cautions,

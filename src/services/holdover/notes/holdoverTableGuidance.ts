@@ -66,7 +66,7 @@ const PRECIPITATION_CAUTION_TEXTS = [
   'Protection can also be shorter when the aircraft’s skin is colder than the air.',
 ];
 
-function isFrostTable({ weathers }: HoldoverTableScope): boolean {
+function isFrostScope({ weathers }: HoldoverTableScope): boolean {
   return weathers.includes('activeFrost');
 }
 
@@ -83,7 +83,7 @@ function getColumnFootnotes(scope: HoldoverTableScope): string[] {
 }
 
 function getTypeIIIFootnotes(scope: HoldoverTableScope): string[] {
-  if (isFrostTable(scope)) {
+  if (isFrostScope(scope)) {
     return [
       'The Type III frost times need a known brand, and AllClear AeroClear MAX has to be sprayed unheated.',
     ];
@@ -98,14 +98,14 @@ function getFluidFootnotes(scope: HoldoverTableScope): string[] {
   const { fluidType, fluidId } = scope;
   const footnotes = fluidType === 'III' ? getTypeIIIFootnotes(scope) : [];
   if (fluidId === null) {
-    const fluidLists = isFrostTable(scope)
+    const fluidLists = isFrostScope(scope)
       ? 'Tables 58 to 61'
       : `Table ${FLUID_LIST_SOURCES[fluidType].table}`;
     footnotes.push(
       `These times hold only for a fluid and mixture on the list of tested fluids (${fluidLists}). Look up that fluid’s restrictions and keep to them.`,
     );
   }
-  const suggestsTypeI = fluidType !== 'I' && !isFrostTable(scope);
+  const suggestsTypeI = fluidType !== 'I' && !isFrostScope(scope);
   footnotes.push(
     suggestsTypeI ? `${LOUT_TEXT} Where Type ${fluidType} is ruled out, consider Type I.` : LOUT_TEXT,
   );
@@ -113,7 +113,7 @@ function getFluidFootnotes(scope: HoldoverTableScope): string[] {
 }
 
 function getSectionCautions(scope: HoldoverTableScope): GuidelineNote[] {
-  if (isFrostTable(scope)) return citeTables(CAUTION_PAGES.frost[scope.flaps], ...GENERAL_CAUTION_TEXTS);
+  if (isFrostScope(scope)) return citeTables(CAUTION_PAGES.frost[scope.flaps], ...GENERAL_CAUTION_TEXTS);
   return citeTables(
     CAUTION_PAGES[scope.fluidType][scope.flaps],
     ...PRECIPITATION_CAUTION_TEXTS,
@@ -122,7 +122,7 @@ function getSectionCautions(scope: HoldoverTableScope): GuidelineNote[] {
   );
 }
 
-/** The footnote that sends very light and light snow with rain to the light freezing rain column. */
+/** The footnote that assigns the light freezing rain column to very light and light snow with rain. */
 export function getLightSnowWithRainNotes(page: string): GuidelineNote[] {
   return citeTables(
     page,
@@ -131,7 +131,7 @@ export function getLightSnowWithRainNotes(page: string): GuidelineNote[] {
   );
 }
 
-/** Brand tables of one fluid type all print the same footnotes, so `fluidId` only tells generic from brand. */
+/** Brand tables of one fluid type all print the same footnotes, so `fluidId` is only tested for null. */
 export function getHoldoverTableGuidance(scope: HoldoverTableScope): Guidance {
   return {
     notes: [

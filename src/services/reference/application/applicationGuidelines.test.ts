@@ -28,8 +28,11 @@ it.each([
   expect(getSteps('twoStep', fluidType, band)[1].mixtures).toEqual(expectedMixtures);
 });
 
-it.each(FLUID_TYPES)('permits plain water before Type %s only at or above 0 °C', (fluidType) => {
+it.each(FLUID_TYPES)('permits plain water before Type %s at or above 0 °C', (fluidType) => {
   expect(getSteps('twoStep', fluidType, 'at or above 0')[0].instructions.join()).toMatch(/hot water/);
+});
+
+it.each(FLUID_TYPES)('omits plain water before Type %s below 0 °C', (fluidType) => {
   expect(getSteps('twoStep', fluidType, 'below 0 to -3')[0].instructions.join()).not.toMatch(/water/);
 });
 

@@ -82,9 +82,12 @@ it('highlights nothing in a table that the query does not read', () => {
   expect(getHighlightedCells('Adj-20', createQuery())).toEqual([]);
 });
 
-it.each([false, true])('follows isDegreeSpecificAllowed %s without a query', (isDegreeSpecificAllowed) => {
-  expect(getPage('20', { isDegreeSpecificAllowed }).hasDegreeSpecificGrid).toBe(isDegreeSpecificAllowed);
-});
+it.each([false, true])(
+  'sets hasDegreeSpecificGrid to isDegreeSpecificAllowed %s without a query',
+  (isDegreeSpecificAllowed) => {
+    expect(getPage('20', { isDegreeSpecificAllowed }).hasDegreeSpecificGrid).toBe(isDegreeSpecificAllowed);
+  },
+);
 
 it('marks the allowance times that need 115 kt', () => {
   const [lightPelletRow] = getGridRows(getPage('56').grids[0]);
