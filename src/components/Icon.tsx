@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { ColorName } from './theme/tokens';
 import { useTheme } from './theme/useTheme';
@@ -18,7 +18,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessibility label. */
-export const Icon = memo(function Icon({ name, size = 20, color = 'text', tint }: IconProps): ReactElement {
+export function Icon({ name, size = 20, color = 'text', tint }: IconProps): ReactElement {
   const { colors } = useTheme();
   return <MaterialDesignIcons aria-hidden name={name} size={size} color={tint ?? colors[color]} />;
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { preventUnitBreaks } from '../services/text/preventUnitBreaks';
@@ -11,7 +11,7 @@ interface NoteListProps {
   notes: readonly { label?: string; text: string; citation: string }[];
 }
 
-export const NoteList = memo(function NoteList({ title, notes }: NoteListProps): ReactElement | null {
+export function NoteList({ title, notes }: NoteListProps): ReactElement | null {
   if (notes.length === 0) return null;
   return (
     <ListGroup title={title}>
@@ -26,7 +26,7 @@ export const NoteList = memo(function NoteList({ title, notes }: NoteListProps):
       ))}
     </ListGroup>
   );
-});
+}
 
 const styles = StyleSheet.create({
   note: { gap: SPACING.xs, padding: SPACING.md },

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Icon } from './Icon';
 import { RADIUS, TOUCH_TARGET } from './theme/tokens';
@@ -11,18 +11,14 @@ interface StepperButtonProps {
   onStep: (direction: 1 | -1) => void;
 }
 
-export const StepperButton = memo(function StepperButton({
-  direction,
-  accessibilityLabel,
-  onStep,
-}: StepperButtonProps): ReactElement {
+export function StepperButton({ direction, accessibilityLabel, onStep }: StepperButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable aria-label={accessibilityLabel} onPress={() => onStep(direction)} style={styles.button}>
       <Icon name={direction === 1 ? 'plus' : 'minus'} size={26} />
     </Touchable>
   );
-});
+}
 
 const useStyles = createStylesHook((colors) => ({
   button: {

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
@@ -23,10 +23,10 @@ export function useToast(): (toast: Toast) => void {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<(Toast & { id: number }) | null>(null);
-  const showToast = useCallback(
-    (next: Toast) => setToast((previous) => ({ ...next, id: (previous?.id ?? 0) + 1 })),
-    [],
-  );
+
+  function showToast(next: Toast): void {
+    setToast((previous) => ({ ...next, id: (previous?.id ?? 0) + 1 }));
+  }
 
   return (
     <ToastContext value={showToast}>

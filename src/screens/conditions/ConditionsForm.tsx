@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { ConditionsTarget } from '../../services/conditions/conditionsInput';
 import { selectConditionsInput } from '../../services/conditions/conditionsSelectors';
@@ -24,7 +24,7 @@ function IntensityCard({ target }: ConditionsFormProps): ReactElement | null {
 }
 
 /** Each card selects only its own inputs, so that a tap renders one card. */
-export const ConditionsForm = memo(function ConditionsForm({ target }: ConditionsFormProps): ReactElement {
+export function ConditionsForm({ target }: ConditionsFormProps): ReactElement {
   return (
     <>
       <TemperatureCard target={target} />
@@ -32,4 +32,4 @@ export const ConditionsForm = memo(function ConditionsForm({ target }: Condition
       <IntensityCard target={target} />
     </>
   );
-});
+}

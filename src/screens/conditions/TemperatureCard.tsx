@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -28,14 +28,11 @@ export function TemperatureCard({ target }: { target: ConditionsTarget }): React
   const [isTyping, setIsTyping] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  const stepDegrees = useCallback(
-    (direction: 1 | -1) => {
-      if (isTyping) setIsTyping(false);
-      if (errorMessage !== null) setErrorMessage(null);
-      dispatch(stepConditionsTemperature(target, direction));
-    },
-    [dispatch, target, isTyping, errorMessage],
-  );
+  function stepDegrees(direction: 1 | -1): void {
+    setIsTyping(false);
+    setErrorMessage(null);
+    dispatch(stepConditionsTemperature(target, direction));
+  }
 
   function setTemperature(nextTemperatureC: number | null, nextErrorMessage: string | null): void {
     setErrorMessage(nextErrorMessage);

@@ -1,4 +1,4 @@
-import { memo, useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListCell } from '../../components/ListCell';
@@ -24,7 +24,7 @@ interface BrandRowProps {
   onChoose: (selection: FluidSelection) => void;
 }
 
-const BrandRow = memo(function BrandRow({ fluid, selection, onChoose }: BrandRowProps): ReactElement {
+function BrandRow({ fluid, selection, onChoose }: BrandRowProps): ReactElement {
   return (
     <ListRow
       role="radio"
@@ -35,7 +35,7 @@ const BrandRow = memo(function BrandRow({ fluid, selection, onChoose }: BrandRow
       accessory={<FavouriteButton fluid={fluid} />}
     />
   );
-});
+}
 
 /** Lists the brands of the chosen type, favourites first. A search covers every type. */
 export function BrandSheet({ navigation }: RootScreenProps<'BrandSheet'>): ReactElement {
@@ -51,13 +51,10 @@ export function BrandSheet({ navigation }: RootScreenProps<'BrandSheet'>): React
     listedType ? fluids.filter((fluid) => fluid.type === listedType) : searchFluids(fluids, searchQuery)
   ).sort((first, second) => Number(leadingIds.includes(second.id)) - Number(leadingIds.includes(first.id)));
 
-  const chooseFluid = useCallback(
-    (nextSelection: FluidSelection) => {
-      dispatch(setFluidSelection(nextSelection));
-      navigation.goBack();
-    },
-    [dispatch, navigation],
-  );
+  function chooseFluid(nextSelection: FluidSelection): void {
+    dispatch(setFluidSelection(nextSelection));
+    navigation.goBack();
+  }
 
   const genericRow =
     selection && listedType && listedType !== 'III' ? (

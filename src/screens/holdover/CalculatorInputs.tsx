@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CONTENT_STYLES } from '../../components/theme/contentStyles';
@@ -7,7 +7,7 @@ import { ConditionsShortcuts } from '../conditions/ConditionsShortcuts';
 import { AircraftRow } from './AircraftRow';
 import { FluidCard } from './FluidCard';
 
-export const CalculatorInputs = memo(function CalculatorInputs(): ReactElement {
+export function CalculatorInputs(): ReactElement {
   return (
     <View style={CONTENT_STYLES.stack}>
       <ConditionsForm target="calculator" />
@@ -16,4 +16,4 @@ export const CalculatorInputs = memo(function CalculatorInputs(): ReactElement {
       <ConditionsShortcuts target="calculator" />
     </View>
   );
-});
+}

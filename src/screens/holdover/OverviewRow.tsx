@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
@@ -33,13 +33,7 @@ function formatSpokenTime(time: ShownTime): string | null {
   return time.kind === 'masked' ? 'subscription needed' : null;
 }
 
-const NameCell = memo(function NameCell({
-  entry,
-  color,
-}: {
-  entry: OverviewEntry;
-  color: ColorName;
-}): ReactElement {
+function NameCell({ entry, color }: { entry: OverviewEntry; color: ColorName }): ReactElement {
   return (
     <View style={styles.names}>
       <AppText variant="bodyStrong" color={color}>
@@ -50,7 +44,7 @@ const NameCell = memo(function NameCell({
       </AppText>
     </View>
   );
-});
+}
 
 function TimeCell({
   time,
@@ -101,12 +95,7 @@ function TimeCell({
   );
 }
 
-export const OverviewRow = memo(function OverviewRow({
-  entry,
-  index,
-  isUnlocked,
-  requiredMinutes,
-}: OverviewRowProps): ReactElement {
+export function OverviewRow({ entry, index, isUnlocked, requiredMinutes }: OverviewRowProps): ReactElement {
   const dispatch = useAppDispatch();
   const getSelectionStyle = useSelectionStyle();
   const isSelected = useAppSelector((state) => shallowEqual(state.fluids.selection, entry.selection));
@@ -146,7 +135,7 @@ export const OverviewRow = memo(function OverviewRow({
       </ListCell>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   sectionTitle: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -35,20 +35,17 @@ const MISSING_INPUT_ICONS: Record<MissingInput, IconName> = {
   fluid: 'spray',
 };
 
-const SubscribeButton = memo(function SubscribeButton(): ReactElement {
+function SubscribeButton(): ReactElement {
   const navigation = useRootNavigation();
   return <Button label="Subscribe" onPress={() => navigation.navigate('Subscription')} />;
-});
+}
 
 interface NextInputPromptProps {
   missingInput: MissingInput;
   isUnlocked: boolean;
 }
 
-const NextInputPrompt = memo(function NextInputPrompt({
-  missingInput,
-  isUnlocked,
-}: NextInputPromptProps): ReactElement {
+function NextInputPrompt({ missingInput, isUnlocked }: NextInputPromptProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.prompt}>
@@ -68,9 +65,9 @@ const NextInputPrompt = memo(function NextInputPrompt({
       {!isUnlocked && <SubscribeButton />}
     </View>
   );
-});
+}
 
-const AssumptionsRow = memo(function AssumptionsRow({ assumptions }: { assumptions: string }): ReactElement {
+function AssumptionsRow({ assumptions }: { assumptions: string }): ReactElement {
   const styles = useStyles();
   const navigation = useRootNavigation();
   return (
@@ -88,9 +85,9 @@ const AssumptionsRow = memo(function AssumptionsRow({ assumptions }: { assumptio
       <Icon name="chevron-right" size={18} color="primary" />
     </Touchable>
   );
-});
+}
 
-export const ResultDock = memo(function ResultDock(): ReactElement {
+export function ResultDock(): ReactElement {
   const styles = useStyles();
   const { edition } = useAppSelector(selectCalculatorDataset);
   return (
@@ -106,7 +103,7 @@ export const ResultDock = memo(function ResultDock(): ReactElement {
       </ScrollView>
     </View>
   );
-});
+}
 
 function DockedResult(): ReactElement {
   const dataset = useAppSelector(selectCalculatorDataset);

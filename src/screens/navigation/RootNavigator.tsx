@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -56,7 +56,7 @@ function renderFullScreen({ children }: { children: ReactNode }): ReactElement {
 /** With Metro's inline requires, `getComponent` defers a screen's module until the screen first opens. */
 export function RootNavigator(): ReactElement {
   const theme = useTheme();
-  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const navigationTheme = createNavigationTheme(theme);
   const stackOptions = useStackOptions();
   const sheetOptions = useSheetOptions();
   const firstLaunchStep = useFirstLaunchStep();

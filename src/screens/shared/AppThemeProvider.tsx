@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Appearance, StatusBar, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
@@ -12,7 +12,7 @@ export function AppThemeProvider({ children }: { children: ReactNode }): ReactEl
   const systemScheme = useColorScheme();
   const theme =
     (themeSetting === 'system' ? systemScheme : themeSetting) === 'dark' ? DARK_THEME : LIGHT_THEME;
-  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  const paperTheme = createPaperTheme(theme);
 
   // Native pickers, the share sheet and the keyboard follow the app's colour scheme only through this override.
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -21,7 +21,7 @@ interface VisibilityGridProps {
   highlightedCell: VisibilityRow | null;
 }
 
-export const VisibilityGrid = memo(function VisibilityGrid({
+export function VisibilityGrid({
   table,
   unit,
   lighting,
@@ -89,7 +89,7 @@ export const VisibilityGrid = memo(function VisibilityGrid({
       })}
     </View>
   );
-});
+}
 
 const useStyles = createStylesHook((colors) => ({
   grid: { padding: SPACING.xs, borderRadius: RADIUS.card, backgroundColor: colors.surface },

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { Authority } from '../../../services/dataset/vocabulary';
 import type { DetailTarget } from '../../../services/reference/referenceEntries';
@@ -15,12 +15,7 @@ interface ReferenceDetailProps extends DetailTarget {
   onBack?: () => void;
 }
 
-export const ReferenceDetail = memo(function ReferenceDetail({
-  kind,
-  id,
-  authority,
-  onBack,
-}: ReferenceDetailProps): ReactElement {
+export function ReferenceDetail({ kind, id, authority, onBack }: ReferenceDetailProps): ReactElement {
   switch (kind) {
     case 'weather':
     case 'term':
@@ -34,7 +29,7 @@ export const ReferenceDetail = memo(function ReferenceDetail({
     case 'runwayMatrix':
       return <RunwayMatrix onBack={onBack} />;
   }
-});
+}
 
 export function ReferenceDetailScreen({
   navigation,

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListCell } from '../../../components/ListCell';
@@ -17,7 +17,7 @@ interface EntryRowProps {
   onOpen: (entry: ReferenceEntry) => void;
 }
 
-export const EntryRow = memo(function EntryRow({
+export function EntryRow({
   entry,
   isFirstInGroup,
   isLastInGroup,
@@ -39,7 +39,7 @@ export const EntryRow = memo(function EntryRow({
       </ListCell>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   group: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Panes } from '../../../components/Panes';
@@ -59,20 +59,17 @@ export function ListDetailScreen({
   const detailTarget = isTablet ? resolveDetail(openedTarget) : undefined;
   const detailKey = detailTarget && getEntryKey(detailTarget);
 
-  const openEntry = useCallback(
-    (entry: ReferenceEntry) => {
-      Keyboard.dismiss();
-      if (entry.kind === 'section') {
-        navigation.navigate(SECTION_ROUTES[entry.id]);
-      } else if (entry.kind === 'snowIntensity') {
-        navigation.navigate('SnowIntensity', { target: 'calculator' });
-      } else {
-        setOpenedTarget(entry);
-        if (!isTablet) navigation.navigate('ReferenceDetail', { kind: entry.kind, id: entry.id, authority });
-      }
-    },
-    [navigation, isTablet, authority],
-  );
+  function openEntry(entry: ReferenceEntry): void {
+    Keyboard.dismiss();
+    if (entry.kind === 'section') {
+      navigation.navigate(SECTION_ROUTES[entry.id]);
+    } else if (entry.kind === 'snowIntensity') {
+      navigation.navigate('SnowIntensity', { target: 'calculator' });
+    } else {
+      setOpenedTarget(entry);
+      if (!isTablet) navigation.navigate('ReferenceDetail', { kind: entry.kind, id: entry.id, authority });
+    }
+  }
 
   const list = (
     <Screen {...headerProps}>

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { SegmentedControl } from '../../../components/SegmentedControl';
@@ -26,13 +26,9 @@ export function TableListScreen({ navigation }: ReferenceScreenProps<'TableList'
   const [searchQuery, setSearchQuery] = useState('');
   const dataset = useAppSelector((state) => selectDataset(state, authority));
 
-  const entriesForFlaps = useMemo(
-    () =>
-      listTables(dataset)
-        .filter((table) => table.flaps === flaps)
-        .map(createTableEntry),
-    [dataset, flaps],
-  );
+  const entriesForFlaps = listTables(dataset)
+    .filter((table) => table.flaps === flaps)
+    .map(createTableEntry);
   const matchingKeys =
     searchQuery === '' ? null : new Set(searchReference(dataset, searchQuery).map(getEntryKey));
 

@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -24,11 +24,7 @@ interface GridViewProps {
 }
 
 /** The columns share their parent's width, so measuring that width renders no cell again. */
-const GridColumns = memo(function GridColumns({
-  grid,
-  isUnlocked,
-  rowHeight,
-}: GridColumnsProps): ReactElement {
+function GridColumns({ grid, isUnlocked, rowHeight }: GridColumnsProps): ReactElement {
   const styles = useGridStyles();
   const allRows = getGridRows(grid);
   return (
@@ -64,7 +60,7 @@ const GridColumns = memo(function GridColumns({
       ))}
     </>
   );
-});
+}
 
 export function GridView({ grid, isUnlocked, onHighlightLayout }: GridViewProps): ReactElement {
   const styles = useGridStyles();
