@@ -13,8 +13,9 @@ const CLOCK_STEPS_MS = {
 };
 
 export function FakeServiceControls({ services }: { services: FakeServices }): ReactElement {
+  // The fakes are mutable objects, so the controls read them again on each tick, without memoisation.
+  'use no memo';
   const { clock, switches, outputs } = services;
-  // The fakes are mutable objects, so the controls read them again on each tick.
   const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   useEffect(() => clock.subscribeToTicks(forceRender), [clock]);
 
