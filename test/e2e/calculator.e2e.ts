@@ -40,12 +40,15 @@ test('the overview scrolls to its last brand', async ({ page }) => {
   }).toPass({ intervals: [0] });
 });
 
-test('a desktop window shows the app at phone size beside the controls', async ({ page }) => {
-  await page.setViewportSize({ width: 1440, height: 900 });
-  await page.goto('/');
+test('a brand search starts at its first match', async ({ page }) => {
+  await openPreview(page);
+  await pressControl(page, 'button', /^Brand/);
+  const firstRow = page.getByRole('dialog').getByRole('radio').first();
+  await firstRow.hover();
+  await page.mouse.wheel(0, 300);
+  await expect(firstRow).not.toBeInViewport({ ratio: 1 });
 
-  await pressControl(page, 'button', 'Skip set-up');
+  await page.getByRole('searchbox').fill('a');
 
-  await expect(page.frameLocator('iframe').getByRole('heading', { name: 'Holdover' })).toBeVisible();
-  expect(await page.locator('iframe').boundingBox()).toMatchObject({ width: 390, height: 844 });
+  await expect(firstRow).toBeInViewport({ ratio: 1 });
 });

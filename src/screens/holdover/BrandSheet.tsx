@@ -75,6 +75,7 @@ export function BrandSheet({ navigation }: RootScreenProps<'BrandSheet'>): React
         <SearchField placeholder="Search brand or maker" value={searchQuery} onChangeText={setSearchQuery} />
       </View>
       <VirtualList
+        scrollResetKey={searchQuery}
         data={matchingFluids}
         ListHeaderComponent={genericRow}
         ListEmptyComponent={<NoMatchingFluid />}
