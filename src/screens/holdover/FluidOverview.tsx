@@ -1,5 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { ListCell } from '../../components/ListCell';
+import { SectionLabel } from '../../components/SectionLabel';
+import { SPACING } from '../../components/theme/tokens';
 import { VirtualList } from '../../components/VirtualList';
 import { selectCalculatorDataset } from '../../services/conditions/conditionsSelectors';
 import { parseRequiredMinutes } from '../../services/holdover/fluidOverview';
@@ -43,8 +47,24 @@ export function FluidOverview({
         </>
       }
       renderItem={({ item, index }) => (
-        <OverviewRow entry={item} index={index} isUnlocked={isUnlocked} requiredMinutes={requiredMinutes} />
+        <>
+          {item.sectionTitle !== null && (
+            <SectionLabel style={styles.sectionTitle}>{item.sectionTitle}</SectionLabel>
+          )}
+          <ListCell isFirst={item.sectionTitle !== null} isLast={item.isLastInSection}>
+            <OverviewRow
+              entry={item}
+              index={index}
+              isUnlocked={isUnlocked}
+              requiredMinutes={requiredMinutes}
+            />
+          </ListCell>
+        </>
       )}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  sectionTitle: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+});

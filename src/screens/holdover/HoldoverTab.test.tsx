@@ -72,6 +72,11 @@ describe('result card', () => {
     await renderApp({ conditions: LIGHT_SNOW, settings: { isDegreeSpecificAllowed: true } });
 
     expect(getResultCard().getByLabelText(/^Degree-specific, 52 to 105 min/)).toBeOnTheScreen();
+  });
+
+  it('states the limit of the degree-specific figures', async () => {
+    await renderApp({ conditions: LIGHT_SNOW, settings: { isDegreeSpecificAllowed: true } });
+
     expect(getResultCard().getByText('Not compared with the FAA’s workbook.')).toBeOnTheScreen();
   });
 
@@ -184,6 +189,20 @@ describe('overview', () => {
     expect(screen.getByText('Safewing MP IV LAUNCH')).toHaveStyle({
       color: LIGHT_THEME.colors.textSecondary,
     });
+  });
+
+  it('marks a degree-specific time', async () => {
+    await renderApp({
+      conditions: LIGHT_SNOW,
+      favouriteIds: [LAUNCH_ID],
+      settings: { isDegreeSpecificAllowed: true },
+    });
+
+    await layOutOverview();
+
+    expect(
+      screen.getByRole('radio', { name: /^Safewing MP IV LAUNCH, 100\/0.*degree-specific$/ }),
+    ).toHaveTextContent(/Degree-specific/);
   });
 
   it('selects the fluid of a pressed row', async () => {

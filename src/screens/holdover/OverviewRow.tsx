@@ -3,20 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { ListCell } from '../../components/ListCell';
-import { RangeBar } from '../../components/RangeBar';
-import { SectionLabel } from '../../components/SectionLabel';
-import { SPACING, TOUCH_TARGET, type ColorName } from '../../components/theme/tokens';
+import { SPACING, TOUCH_TARGET } from '../../components/theme/tokens';
 import { Touchable } from '../../components/Touchable';
-import { useLayout } from '../../components/useLayout';
 import { useSelectionStyle } from '../../components/useSelectionStyle';
 import { setFluidSelection } from '../../services/fluids/fluidsSlice';
-import { givesRequiredTime, type OverviewTime } from '../../services/holdover/fluidOverview';
-import { formatMinuteRange, formatTimeRange, MASKED_TIME } from '../../services/holdover/formatHoldover';
+import { givesRequiredTime } from '../../services/holdover/fluidOverview';
+import { formatMinuteRange } from '../../services/holdover/formatHoldover';
 import type { OverviewEntry } from '../../services/holdover/listOverviewEntries';
 import { selectOverviewTimes } from '../../services/holdover/overviewSelectors';
 import { useAppDispatch, useAppSelector } from '../../services/store/hooks';
+import { FIGURES_WIDTH, OverviewTimeCell, type DisplayedTime } from './OverviewTimeCell';
 
 interface OverviewRowProps {
   entry: OverviewEntry;
@@ -25,81 +21,17 @@ interface OverviewRowProps {
   requiredMinutes: number | null;
 }
 
-type ShownTime = OverviewTime | { kind: 'masked' } | { kind: 'incomplete' };
-
-function formatSpokenTime(time: ShownTime): string | null {
+function formatSpokenTime(time: DisplayedTime): string | null {
   if (time.kind === 'range') return formatMinuteRange(time);
   if (time.kind === 'noHoldover') return `no HOT, ${time.reasonLabel}`;
   return time.kind === 'masked' ? 'subscription needed' : null;
-}
-
-function NameCell({ entry, color }: { entry: OverviewEntry; color: ColorName }): ReactElement {
-  return (
-    <View style={styles.names}>
-      <AppText variant="bodyStrong" color={color}>
-        {entry.title}
-      </AppText>
-      <AppText variant="caption" color="textSecondary">
-        {entry.subtitle}
-      </AppText>
-    </View>
-  );
-}
-
-function TimeCell({
-  time,
-  color,
-  isSufficient,
-}: {
-  time: ShownTime;
-  color: ColorName;
-  isSufficient: boolean;
-}): ReactElement {
-  const { hasLargeText } = useLayout();
-  if (time.kind === 'incomplete' || time.kind === 'masked') {
-    return <AppText color="textSecondary">{time.kind === 'masked' ? MASKED_TIME : '–:––'}</AppText>;
-  }
-  if (time.kind === 'noHoldover') {
-    return (
-      <View style={styles.reason}>
-        <AppText variant="captionStrong" color="textSecondary" style={styles.endAligned}>
-          No HOT
-        </AppText>
-        <AppText variant="small" color="textSecondary" style={styles.endAligned}>
-          {time.reasonLabel}
-        </AppText>
-      </View>
-    );
-  }
-  return (
-    <View style={hasLargeText ? styles.stackedTime : styles.inlineTime}>
-      <View style={!hasLargeText && styles.inlineBar}>
-        <RangeBar {...time} />
-      </View>
-      <View style={styles.figures}>
-        <AppText variant="bodyStrong" color={color} isNumeric>
-          {formatTimeRange(time)}
-        </AppText>
-        {isSufficient && (
-          <AppText variant="small" color="statusNormal">
-            <Icon name="check-circle" size={12} color="statusNormal" /> Enough
-          </AppText>
-        )}
-        {time.hasCaution && (
-          <AppText variant="small" color="statusInitialWarning">
-            <Icon name="alert" size={12} color="statusInitialWarning" /> Caution
-          </AppText>
-        )}
-      </View>
-    </View>
-  );
 }
 
 export function OverviewRow({ entry, index, isUnlocked, requiredMinutes }: OverviewRowProps): ReactElement {
   const dispatch = useAppDispatch();
   const getSelectionStyle = useSelectionStyle();
   const isSelected = useAppSelector((state) => shallowEqual(state.fluids.selection, entry.selection));
-  const time = useAppSelector((state): ShownTime => {
+  const time = useAppSelector((state): DisplayedTime => {
     const overviewTime = selectOverviewTimes(state)[index] ?? { kind: 'incomplete' };
     return overviewTime.kind === 'range' && !isUnlocked ? { kind: 'masked' } : overviewTime;
   }, shallowEqual);
@@ -112,33 +44,33 @@ export function OverviewRow({ entry, index, isUnlocked, requiredMinutes }: Overv
     entry.title,
     entry.subtitle,
     formatSpokenTime(time),
+    time.kind === 'range' && time.isDegreeSpecific && 'degree-specific',
     isSufficient && 'enough',
     time.kind === 'range' && time.hasCaution && 'caution',
   ];
 
   return (
-    <>
-      {entry.sectionTitle !== null && (
-        <SectionLabel style={styles.sectionTitle}>{entry.sectionTitle}</SectionLabel>
-      )}
-      <ListCell isFirst={entry.sectionTitle !== null} isLast={entry.isLastInSection}>
-        <Touchable
-          role="radio"
-          aria-checked={isSelected}
-          aria-label={spokenParts.filter(Boolean).join(', ')}
-          onPress={() => dispatch(setFluidSelection(entry.selection))}
-          style={[styles.row, getSelectionStyle(isSelected)]}
-        >
-          <NameCell entry={entry} color={color} />
-          <TimeCell time={time} color={color} isSufficient={isSufficient} />
-        </Touchable>
-      </ListCell>
-    </>
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={spokenParts.filter(Boolean).join(', ')}
+      onPress={() => dispatch(setFluidSelection(entry.selection))}
+      style={[styles.row, getSelectionStyle(isSelected)]}
+    >
+      <View style={styles.names}>
+        <AppText variant="bodyStrong" color={color}>
+          {entry.title}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {entry.subtitle}
+        </AppText>
+      </View>
+      <OverviewTimeCell time={time} color={color} isSufficient={isSufficient} />
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  sectionTitle: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -147,11 +79,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
   },
-  names: { flex: 1 },
-  reason: { maxWidth: '50%' },
-  endAligned: { textAlign: 'right' },
-  inlineTime: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, width: '50%' },
-  inlineBar: { flex: 1 },
-  stackedTime: { flexDirection: 'column-reverse', gap: SPACING.xs },
-  figures: { alignItems: 'flex-end', minWidth: 80 },
+  // The names are as wide as the bar and the figures together.
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: FIGURES_WIDTH },
 });

@@ -10,6 +10,7 @@ interface OverviewRange extends MinuteRange {
   /** The longest maximum in the overview. */
   scaleMinutes: number;
   hasCaution: boolean;
+  isDegreeSpecific: boolean;
 }
 
 export type OverviewTime = OverviewRange | { kind: 'noHoldover'; reasonLabel: string };
@@ -30,7 +31,14 @@ export function lookupOverviewTimes(
     }
     const { minMinutes, maxMinutes } = getMinuteRange(result);
     scaleMinutes = Math.max(scaleMinutes, maxMinutes);
-    return { kind: 'range', minMinutes, maxMinutes, scaleMinutes, hasCaution: result.cautions.length > 0 };
+    return {
+      kind: 'range',
+      minMinutes,
+      maxMinutes,
+      scaleMinutes,
+      hasCaution: result.cautions.length > 0,
+      isDegreeSpecific: result.kind === 'holdover' && result.isDegreeSpecific,
+    };
   });
   for (const time of times) {
     if (time.kind === 'range') time.scaleMinutes = scaleMinutes;
