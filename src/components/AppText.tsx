@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { TYPOGRAPHY, type ColorName, type TextVariant } from './theme/tokens';
-import { useTheme } from './theme/useTheme';
+import { createStylesHook } from './theme/useTheme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -21,13 +21,13 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={TYPOGRAPHY[variant].fontSize >= TYPOGRAPHY.title.fontSize ? 1 : 2}
       style={[
         variantStyles[variant],
-        { color: colors[color] },
+        colorStyles[color],
         isNumeric && styles.numeric,
         isCentered && styles.centered,
         style,
@@ -38,6 +38,10 @@ export function AppText({
 }
 
 const variantStyles = StyleSheet.create(TYPOGRAPHY);
+
+const useColorStyles = createStylesHook((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([colorName, color]) => [colorName, { color }])),
+);
 
 const styles = StyleSheet.create({
   numeric: { fontVariant: ['tabular-nums'] },

@@ -28,6 +28,42 @@ interface SegmentedControlProps<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
+interface SegmentButtonProps<Value> extends Segment<Value> {
+  isSelected: boolean;
+  onSelect: (value: Value) => void;
+  style: StyleProp<ViewStyle>;
+}
+
+function SegmentButton<Value>({
+  value,
+  label,
+  detail,
+  accessibilityLabel,
+  isSelected,
+  onSelect,
+  style,
+}: SegmentButtonProps<Value>): ReactElement {
+  const getSelectionStyle = useSelectionStyle();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={accessibilityLabel ?? (detail ? `${label}, ${detail}` : label)}
+      onPress={() => onSelect(value)}
+      style={[style, getSelectionStyle(isSelected)]}
+    >
+      <AppText variant="bodyStrong" color={isSelected ? 'primary' : 'text'} isCentered>
+        {label}
+      </AppText>
+      {detail ? (
+        <AppText variant="small" color={isSelected ? 'primary' : 'textSecondary'} isCentered>
+          {detail}
+        </AppText>
+      ) : null}
+    </Touchable>
+  );
+}
+
 export function SegmentedControl<Value>({
   accessibilityLabel,
   segments,
@@ -38,45 +74,29 @@ export function SegmentedControl<Value>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
-  const getSelectionStyle = useSelectionStyle();
   // Segments with details form a scale. A wrapped last step could hide below the fold, so they shrink instead.
   const isSingleRow = !hasTwoColumns && segments.some((segment) => segment.detail);
+  const segmentStyle = [
+    styles.segment,
+    hasTwoColumns && styles.halfWidth,
+    isSingleRow && styles.shrinkable,
+    hasTiles && styles.tile,
+  ];
   return (
     <View
       role="radiogroup"
       aria-label={accessibilityLabel}
       style={[styles.track, isSingleRow && styles.singleRow, hasTiles && styles.tiledTrack, style]}
     >
-      {segments.map((segment) => {
-        const isSelected = segment.value === value;
-        return (
-          <Touchable
-            key={String(segment.value)}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={
-              segment.accessibilityLabel ?? [segment.label, segment.detail].filter(Boolean).join(', ')
-            }
-            onPress={() => onChange(segment.value)}
-            style={[
-              styles.segment,
-              hasTwoColumns && styles.halfWidth,
-              isSingleRow && styles.shrinkable,
-              hasTiles && styles.tile,
-              getSelectionStyle(isSelected),
-            ]}
-          >
-            <AppText variant="bodyStrong" color={isSelected ? 'primary' : 'text'} isCentered>
-              {segment.label}
-            </AppText>
-            {segment.detail ? (
-              <AppText variant="small" color={isSelected ? 'primary' : 'textSecondary'} isCentered>
-                {segment.detail}
-              </AppText>
-            ) : null}
-          </Touchable>
-        );
-      })}
+      {segments.map((segment) => (
+        <SegmentButton
+          key={String(segment.value)}
+          {...segment}
+          isSelected={segment.value === value}
+          onSelect={onChange}
+          style={segmentStyle}
+        />
+      ))}
     </View>
   );
 }

@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import type { Segment } from '../../components/SegmentedControl';
-import { SPACING, TOUCH_TARGET } from '../../components/theme/tokens';
-import { createStylesHook } from '../../components/theme/useTheme';
-import { Touchable } from '../../components/Touchable';
-import { useSelectionStyle } from '../../components/useSelectionStyle';
+import { SegmentedControl, type Segment } from '../../components/SegmentedControl';
+import { SPACING } from '../../components/theme/tokens';
 
 interface QuestionCardProps<Answer extends string> {
   title: string;
@@ -25,9 +22,6 @@ export function QuestionCard<Answer extends string>({
   selectedAnswer,
   onAnswer,
 }: QuestionCardProps<Answer>): ReactElement {
-  const styles = useStyles();
-  const getSelectionStyle = useSelectionStyle();
-
   return (
     <Card style={!reason && styles.singleRow}>
       <View style={styles.texts}>
@@ -38,43 +32,21 @@ export function QuestionCard<Answer extends string>({
           </AppText>
         ) : null}
       </View>
-      <View role="radiogroup" aria-label={title} style={styles.answers}>
-        {answers.map(({ value, label }) => (
-          <Touchable
-            key={value}
-            role="radio"
-            aria-label={label}
-            aria-checked={value === selectedAnswer}
-            onPress={() => onAnswer(value)}
-            style={[styles.answer, getSelectionStyle(value === selectedAnswer)]}
-          >
-            <AppText variant="bodyStrong" color={value === selectedAnswer ? 'primary' : 'text'} isCentered>
-              {label}
-            </AppText>
-          </Touchable>
-        ))}
-      </View>
+      <SegmentedControl
+        accessibilityLabel={title}
+        segments={answers}
+        value={selectedAnswer}
+        onChange={onAnswer}
+        hasTwoColumns
+        hasTiles
+        style={styles.answers}
+      />
     </Card>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   singleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: SPACING.sm },
   texts: { flexGrow: 1 },
-  answers: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACING.xs,
-    minWidth: 170,
-    maxWidth: '100%',
-  },
-  answer: {
-    flexGrow: 1,
-    flexBasis: '40%',
-    justifyContent: 'center',
-    minHeight: TOUCH_TARGET.minimum,
-    padding: SPACING.xs,
-    backgroundColor: colors.surfaceVariant,
-  },
-}));
+  answers: { flexGrow: 1, gap: SPACING.xs, minWidth: 170, maxWidth: '100%' },
+});

@@ -52,7 +52,7 @@ export function SnowIntensityScreen({ navigation, route }: RootScreenProps<'Snow
             <SnowIntensityInputs
               form={form}
               bands={getVisibilityBands(dataset.visibilityTable)}
-              onChange={(changes) => setForm({ ...form, ...changes })}
+              onChange={(changes) => setForm((current) => ({ ...current, ...changes }))}
             />
             {!isResultDocked && resultCard}
             {!hasTwoPanes && tableSection}

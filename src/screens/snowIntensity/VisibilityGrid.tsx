@@ -1,92 +1,131 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { RADIUS, SPACING } from '../../components/theme/tokens';
+import { RADIUS, SPACING, type TextVariant } from '../../components/theme/tokens';
 import { createStylesHook } from '../../components/theme/useTheme';
 import { useLayout } from '../../components/useLayout';
 import { useSelectionStyle } from '../../components/useSelectionStyle';
 import type { VisibilityRow, VisibilityTable } from '../../services/dataset/datasetFile';
-import { LIGHTINGS, type Lighting, type VisibilityUnit } from '../../services/dataset/vocabulary';
+import type { Lighting, VisibilityUnit } from '../../services/dataset/vocabulary';
 import { formatTemperatureBand } from '../../services/holdover/temperature';
-import { createVisibilityGrid, getVisibilityBands } from '../../services/holdover/visibilityGrid';
+import {
+  createVisibilityGrid,
+  getVisibilityBands,
+  type VisibilityGridRow,
+} from '../../services/holdover/visibilityGrid';
 import { formatVisibility } from '../../services/holdover/visibilityRange';
 import { INTENSITY_LABELS } from '../../services/holdover/weatherLabels';
 
 interface VisibilityGridProps {
   table: VisibilityTable;
   unit: VisibilityUnit;
-  /** Limits the grid to the columns of one lighting. */
-  lighting?: Lighting;
+  lightings: readonly Lighting[];
   highlightedCell: VisibilityRow | null;
+}
+
+interface HeaderRowProps {
+  table: VisibilityTable;
+  lightings: readonly Lighting[];
+}
+
+interface IntensityRowProps {
+  row: VisibilityGridRow;
+  /** −1 when no cell of `row` is highlighted. */
+  highlightedIndex: number;
+}
+
+function useTextVariant(): TextVariant {
+  return useLayout().isTablet ? 'body' : 'small';
+}
+
+function HeaderRow({ table, lightings }: HeaderRowProps): ReactElement {
+  const styles = useStyles();
+  const textVariant = useTextVariant();
+  const bands = getVisibilityBands(table);
+  return (
+    <View aria-hidden style={styles.header}>
+      <AppText variant={textVariant} color="textSecondary" style={styles.limit}>
+        Visibility
+      </AppText>
+      {lightings.map((lighting) => (
+        <View key={lighting} style={{ flex: bands.length }}>
+          <AppText variant="label" isCentered style={styles.lighting}>
+            {lighting}
+          </AppText>
+          <View style={styles.bands}>
+            {bands.map((band) => (
+              <AppText key={band} variant="small" color="textSecondary" isCentered style={styles.column}>
+                {formatTemperatureBand(band)}
+              </AppText>
+            ))}
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function IntensityRow({
+  row: { limit, isOpenEnded, cells },
+  highlightedIndex,
+}: IntensityRowProps): ReactElement {
+  const styles = useStyles();
+  const textVariant = useTextVariant();
+  const getSelectionStyle = useSelectionStyle();
+  const { isTablet } = useLayout();
+  const limitText = `${isOpenEnded ? '>' : '≤'}\u00a0${formatVisibility(limit)}`;
+  return (
+    <View style={styles.row}>
+      <AppText
+        aria-hidden
+        variant={textVariant}
+        color={highlightedIndex >= 0 ? 'primary' : 'textSecondary'}
+        style={styles.limit}
+      >
+        {limitText}
+      </AppText>
+      {cells.map((cell, index) => {
+        const isHighlighted = index === highlightedIndex;
+        const columnText = `${cell.lighting}, ${formatTemperatureBand(cell.band)}`;
+        return (
+          <View
+            key={columnText}
+            accessible
+            aria-label={`${limitText}, ${columnText}: ${INTENSITY_LABELS[cell.intensity]}`}
+            aria-selected={isHighlighted}
+            style={[styles.cell, isTablet && styles.tabletCell, getSelectionStyle(isHighlighted)]}
+          >
+            <AppText variant={textVariant} color={isHighlighted ? 'primary' : 'text'} isCentered>
+              {INTENSITY_LABELS[cell.intensity]}
+            </AppText>
+          </View>
+        );
+      })}
+    </View>
+  );
 }
 
 export function VisibilityGrid({
   table,
   unit,
-  lighting,
+  lightings,
   highlightedCell,
 }: VisibilityGridProps): ReactElement {
   const styles = useStyles();
-  const getSelectionStyle = useSelectionStyle();
   const { isTablet } = useLayout();
-  const textVariant = isTablet ? 'body' : 'small';
-  const lightings = lighting ? [lighting] : LIGHTINGS;
-  const bands = getVisibilityBands(table);
-
+  // React Compiler would create the rows again whenever `highlightedCell` changes.
+  const rows = useMemo(() => createVisibilityGrid(table, lightings, unit), [table, lightings, unit]);
   return (
     <View style={[styles.grid, isTablet && styles.tabletGrid]}>
-      <View aria-hidden style={styles.header}>
-        <AppText variant={textVariant} color="textSecondary" style={styles.limit}>
-          Visibility
-        </AppText>
-        {lightings.map((columnLighting) => (
-          <View key={columnLighting} style={{ flex: bands.length }}>
-            <AppText variant="label" isCentered style={styles.lighting}>
-              {columnLighting}
-            </AppText>
-            <View style={styles.bands}>
-              {bands.map((band) => (
-                <AppText key={band} variant="small" color="textSecondary" isCentered style={styles.column}>
-                  {formatTemperatureBand(band)}
-                </AppText>
-              ))}
-            </View>
-          </View>
-        ))}
-      </View>
-      {createVisibilityGrid(table, lightings, unit).map(({ limit, isOpenEnded, cells }) => {
-        const limitText = `${isOpenEnded ? '>' : '≤'}\u00a0${formatVisibility(limit)}`;
-        return (
-          <View key={limitText} style={styles.row}>
-            <AppText
-              aria-hidden
-              variant={textVariant}
-              color={cells.some((cell) => cell === highlightedCell) ? 'primary' : 'textSecondary'}
-              style={styles.limit}
-            >
-              {limitText}
-            </AppText>
-            {cells.map((cell) => {
-              const isHighlighted = cell === highlightedCell;
-              const columnText = `${cell.lighting}, ${formatTemperatureBand(cell.band)}`;
-              return (
-                <View
-                  key={columnText}
-                  accessible
-                  aria-label={`${limitText}, ${columnText}: ${INTENSITY_LABELS[cell.intensity]}`}
-                  aria-selected={isHighlighted}
-                  style={[styles.cell, isTablet && styles.tabletCell, getSelectionStyle(isHighlighted)]}
-                >
-                  <AppText variant={textVariant} color={isHighlighted ? 'primary' : 'text'} isCentered>
-                    {INTENSITY_LABELS[cell.intensity]}
-                  </AppText>
-                </View>
-              );
-            })}
-          </View>
-        );
-      })}
+      <HeaderRow table={table} lightings={lightings} />
+      {rows.map((row, index) => (
+        <IntensityRow
+          key={index}
+          row={row}
+          highlightedIndex={row.cells.findIndex((cell) => cell === highlightedCell)}
+        />
+      ))}
     </View>
   );
 }

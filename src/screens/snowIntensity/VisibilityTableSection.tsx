@@ -36,9 +36,9 @@ export function VisibilityTableSection({
         <InlineNotice key={limit} tone="neutral" message={limit} />
       ))}
       {fitsAllColumns ? (
-        <VisibilityGrid {...gridProps} />
+        <VisibilityGrid lightings={LIGHTINGS} {...gridProps} />
       ) : (
-        LIGHTINGS.map((lighting) => <VisibilityGrid key={lighting} lighting={lighting} {...gridProps} />)
+        LIGHTINGS.map((lighting) => <VisibilityGrid key={lighting} lightings={[lighting]} {...gridProps} />)
       )}
     </>
   );

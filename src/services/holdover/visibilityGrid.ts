@@ -2,7 +2,7 @@ import type { VisibilityRow, VisibilityTable } from '../dataset/datasetFile';
 import type { Lighting, Visibility, VisibilityUnit } from '../dataset/vocabulary';
 import { getMaxVisibility } from './getSnowIntensity';
 
-interface VisibilityGridRow {
+export interface VisibilityGridRow {
   /** The row's inclusive maximum, or for the last row its exclusive minimum. */
   limit: Visibility;
   isOpenEnded: boolean;
