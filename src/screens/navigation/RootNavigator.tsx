@@ -31,7 +31,7 @@ import { ReportDetailsSheet } from '../timer/report/ReportDetailsSheet';
 import { EditStartSheet } from '../timer/start/EditStartSheet';
 import { StartTimerSheet } from '../timer/start/StartTimerSheet';
 import { WeatherChangeScreen } from '../timer/weatherChange/WeatherChangeScreen';
-import { renderRouteFrame } from './RouteFrame';
+import { renderNavigatorFrame, renderRouteFrame } from './RouteFrame';
 import type { RootParamList } from './routes';
 import { useSheetOptions, useStackOptions } from './stackOptions';
 import { TabNavigator } from './TabNavigator';
@@ -63,7 +63,11 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={stackOptions} screenLayout={renderRouteFrame}>
+      <Stack.Navigator
+        screenOptions={stackOptions}
+        layout={renderNavigatorFrame}
+        screenLayout={renderRouteFrame}
+      >
         {firstLaunchStep === 'Disclaimer' && (
           <Stack.Screen name="Disclaimer" component={DisclaimerScreen} layout={renderFullScreen} />
         )}

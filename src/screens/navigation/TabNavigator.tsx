@@ -7,7 +7,7 @@ import { SettingsTab } from '../settings/SettingsTab';
 import { SnowtamTab } from '../snowtam/SnowtamTab';
 import { TimerTab } from '../timer/TimerTab';
 import { useAlertPressNavigation } from '../timer/useAlertPressNavigation';
-import { renderRouteFrame } from './RouteFrame';
+import { renderNavigatorFrame, renderRouteFrame } from './RouteFrame';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -18,6 +18,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
+      layout={renderNavigatorFrame}
       screenLayout={renderRouteFrame}
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
     >

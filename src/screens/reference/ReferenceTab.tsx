@@ -1,7 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
-import { renderRouteFrame } from '../navigation/RouteFrame';
+import { renderNavigatorFrame, renderRouteFrame } from '../navigation/RouteFrame';
 import { useStackOptions } from '../navigation/stackOptions';
 import { ReferenceDetailScreen } from './details/ReferenceDetail';
 import { ApplicationListScreen } from './lists/ApplicationListScreen';
@@ -15,7 +15,11 @@ const Stack = createStackNavigator<ReferenceParamList>();
 
 export function ReferenceTab(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={useStackOptions()} screenLayout={renderRouteFrame}>
+    <Stack.Navigator
+      screenOptions={useStackOptions()}
+      layout={renderNavigatorFrame}
+      screenLayout={renderRouteFrame}
+    >
       <Stack.Screen name="ReferenceIndex" component={ReferenceIndexScreen} />
       <Stack.Screen name="TableList" getComponent={() => TableListScreen} />
       <Stack.Screen name="FluidList" getComponent={() => FluidListScreen} />

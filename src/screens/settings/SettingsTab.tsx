@@ -3,7 +3,7 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 
 import { Panes } from '../../components/Panes';
 import { useLayout } from '../../components/useLayout';
-import { renderRouteFrame } from '../navigation/RouteFrame';
+import { renderNavigatorFrame, renderRouteFrame } from '../navigation/RouteFrame';
 import { useStackOptions } from '../navigation/stackOptions';
 import { SubscriptionView } from '../subscription/SubscriptionView';
 import { AboutPage } from './AboutPage';
@@ -57,7 +57,11 @@ function SettingsPage({
 
 export function SettingsTab(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={useStackOptions()} screenLayout={renderRouteFrame}>
+    <Stack.Navigator
+      screenOptions={useStackOptions()}
+      layout={renderNavigatorFrame}
+      screenLayout={renderRouteFrame}
+    >
       <Stack.Screen name="SettingsHome" component={SettingsHome} />
       <Stack.Screen name="SettingsPage" component={SettingsPage} />
     </Stack.Navigator>

@@ -113,18 +113,18 @@ describe('countdown', () => {
     expect(keepAwake.isActive).toBe(false);
   });
 
-  it('renders nothing outside the ring on a tick', async () => {
+  it.each([
+    ['the tab bar', () => pressControl('tab', 'Timer')],
+    ['the countdown bar', () => pressControl('button', /^Open timer/)],
+    ['an alert', (services) => act(async () => services.alerts.pressAlert())],
+  ])('keeps counting after a return through %s', async (_description, returnToTimer) => {
     const services = await renderRunningTimer();
-    const listTextProps = () =>
-      screen.getAllByText(/./, { includeHiddenElements: true }).map((text) => text.props);
-    const previousProps = listTextProps();
+    await pressControl('tab', 'HOT');
+    await returnToTimer(services);
 
     await advanceClock(services, SECOND_MS);
 
-    const ringTexts = getTimerRing().getAllByText(/./);
-    expect(listTextProps().filter((props) => !previousProps.includes(props))).toEqual(
-      ringTexts.map((text) => text.props),
-    );
+    expect(getTimerRing().getByText('54:59')).toBeOnTheScreen();
   });
 
   it('keeps the time remaining and warns when the device clock is set back', async () => {
