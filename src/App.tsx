@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { ErrorScreen } from './components/ErrorScreen';
 import { ToastProvider } from './components/ToastProvider';
 import { RootNavigator } from './screens/navigation/RootNavigator';
 import { AppThemeProvider } from './screens/shared/AppThemeProvider';
@@ -13,22 +14,28 @@ import { startApp } from './services/store/startApp';
 
 export function App({ services }: { services: Services }): ReactElement | null {
   const [store] = useState(() => createAppStore(services));
-  const [isStarted, setIsStarted] = useState(false);
+  const [launchStatus, setLaunchStatus] = useState<'starting' | 'started' | 'failed'>('starting');
 
   useEffect(() => {
     const startPromise = startApp(store, services);
-    startPromise.then(() => setIsStarted(true));
+    startPromise.then(
+      () => setLaunchStatus('started'),
+      () => setLaunchStatus('failed'),
+    );
     return () => {
-      startPromise.then((stopApp) => stopApp());
+      startPromise.then(
+        (stopApp) => stopApp(),
+        () => undefined,
+      );
     };
   }, [store, services]);
 
   useEffect(() => {
     // Nothing can be done about a splash that fails to hide, so a rejection is discarded.
-    if (isStarted) Promise.allSettled([services.splash.hide()]);
-  }, [isStarted, services]);
+    if (launchStatus !== 'starting') Promise.allSettled([services.splash.hide()]);
+  }, [launchStatus, services]);
 
-  if (!isStarted) return null;
+  if (launchStatus === 'starting') return null;
   return (
     <GestureHandlerRootView>
       <ServicesContext value={services}>
@@ -36,7 +43,14 @@ export function App({ services }: { services: Services }): ReactElement | null {
           <AppThemeProvider>
             <ToastProvider>
               <ErrorBoundary>
-                <RootNavigator />
+                {launchStatus === 'started' ? (
+                  <RootNavigator />
+                ) : (
+                  <ErrorScreen
+                    title="The app could not start"
+                    message="Close it and open it again. Your saved data is still on this device."
+                  />
+                )}
               </ErrorBoundary>
             </ToastProvider>
           </AppThemeProvider>

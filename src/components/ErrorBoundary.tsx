@@ -1,9 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
 import { Button } from './Button';
-import { EmptyState } from './EmptyState';
-import { Screen } from './Screen';
-import { ScrollContent } from './ScrollContent';
+import { ErrorScreen } from './ErrorScreen';
 
 interface ErrorBoundaryProps {
   children: ReactNode;
@@ -25,17 +23,13 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
     return (
-      <Screen title="Wingclock" onBack={this.props.onBack}>
-        <ScrollContent>
-          <EmptyState
-            icon="alert-circle-outline"
-            title="This screen could not be shown"
-            message="A running timer and its alerts carry on, and your saved data is unchanged."
-          >
-            <Button label="Try again" icon="refresh" onPress={() => this.setState({ hasError: false })} />
-          </EmptyState>
-        </ScrollContent>
-      </Screen>
+      <ErrorScreen
+        title="This screen could not be shown"
+        message="A running timer and its alerts carry on, and your saved data is unchanged."
+        onBack={this.props.onBack}
+      >
+        <Button label="Try again" icon="refresh" onPress={() => this.setState({ hasError: false })} />
+      </ErrorScreen>
     );
   }
 }

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { subscribeIfAvailable } from '../../services/async/subscribeIfAvailable';
 import { useServices } from '../../services/store/hooks';
 import { useOpenTab } from '../navigation/useOpenTab';
 
@@ -7,5 +8,8 @@ import { useOpenTab } from '../navigation/useOpenTab';
 export function useAlertPressNavigation(): void {
   const { alerts } = useServices();
   const openTab = useOpenTab();
-  useEffect(() => alerts.subscribeToPresses(() => openTab('TimerTab')), [alerts, openTab]);
+  useEffect(
+    () => subscribeIfAvailable(() => alerts.subscribeToPresses(() => openTab('TimerTab'))),
+    [alerts, openTab],
+  );
 }

@@ -1,3 +1,4 @@
+import { subscribeIfAvailable } from '../async/subscribeIfAvailable';
 import type { Services } from '../Services';
 import type { AppStore } from '../store/createAppStore';
 import { refreshEntitlement } from './billingThunks';
@@ -8,7 +9,9 @@ export function monitorEntitlement(store: AppStore, { billing, lifecycle }: Serv
     store.dispatch(refreshEntitlement());
   }
 
-  const unsubscribeFromPurchases = billing.subscribeToPurchaseUpdates(requestRefresh);
+  const unsubscribeFromPurchases = subscribeIfAvailable(() =>
+    billing.subscribeToPurchaseUpdates(requestRefresh),
+  );
   const unsubscribeFromForeground = lifecycle.subscribeToForeground(requestRefresh);
   requestRefresh();
   return () => {
