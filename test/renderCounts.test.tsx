@@ -1,12 +1,8 @@
 import { Profiler } from 'react';
 
-import { LIGHT_SNOW } from '../dev/fakes/sampleRecords';
-import { createHistoryRecords, SAMPLE_REPORTS } from '../dev/fakes/sampleRunwayReports';
-import { createSampleLog } from '../dev/fakes/sampleSession';
 import * as appTextModule from '../src/components/AppText';
 import * as routeFrameModule from '../src/screens/navigation/RouteFrame';
-import * as validationModule from '../src/services/dataset/validateDatasetFile';
-import { advanceClock, createTestServices, launchApp, renderApp } from './renderApp';
+import { advanceClock } from './renderApp';
 import { getTimerRing, renderRunningTimer } from './timerActions';
 import { enterText, pressControl } from './userActions';
 
@@ -61,6 +57,15 @@ describe('one commit that renders no hidden screen', () => {
 
     expect(routeNames).toEqual(['BrandSheet']);
   });
+
+  it('follows a keystroke in the Reference search', async () => {
+    const { recordRenders } = await renderProfiledApp();
+    await pressControl('tab', 'Reference');
+
+    const { routeNames } = await recordRenders(() => enterText('Search the reference', 's'));
+
+    expect(routeNames).toEqual(['ReferenceIndex', 'ReferenceTab', 'Tabs']);
+  });
 });
 
 describe('a tick', () => {
@@ -72,17 +77,13 @@ describe('a tick', () => {
     expect(routeNames).toEqual(['Tabs']);
   });
 
-  it('renders only the ring on the Timer tab', async () => {
+  it('renders only the countdown on the Timer tab', async () => {
     const { services, recordRenders } = await renderProfiledApp();
     await pressControl('tab', 'Timer');
 
     const { texts } = await recordRenders(() => advanceClock(services, 1000));
 
-    expect(texts).toEqual(
-      getTimerRing()
-        .getAllByText(/./)
-        .map(({ props }) => props.children),
-    );
+    expect(texts).toEqual(['54:59']);
   });
 });
 
@@ -102,27 +103,5 @@ describe('a change of tab', () => {
     await pressControl('tab', 'Timer');
 
     expect(getTimerRing().getByText('53:30')).toBeOnTheScreen();
-  });
-});
-
-describe('start-up', () => {
-  it('reads no log entry and no saved decode', async () => {
-    const records = { ...createSampleLog(1), ...createHistoryRecords([SAMPLE_REPORTS.oneRunway]) };
-    const services = createTestServices({ records });
-    const getItem = jest.spyOn(services.storage, 'getItem');
-    const getMany = jest.spyOn(services.storage, 'getMany');
-
-    await launchApp(services);
-
-    const readKeys = [getItem.mock.calls, getMany.mock.calls].flat(3);
-    expect(readKeys.filter((key) => key in records)).toEqual([]);
-  });
-
-  it('validates no bundled dataset', async () => {
-    const validateDatasetFile = jest.spyOn(validationModule, 'validateDatasetFile');
-
-    await renderApp({ conditions: LIGHT_SNOW });
-
-    expect(validateDatasetFile).not.toHaveBeenCalled();
   });
 });

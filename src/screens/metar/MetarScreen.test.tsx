@@ -31,12 +31,20 @@ it('explains the suggested snow intensity', async () => {
   expect(screen.getByText('Reported light; 1 SM at night counts as moderate.')).toBeOnTheScreen();
 });
 
-it('fills in the calculator, with the blowing snow caution', async () => {
+it('fills in the calculator', async () => {
   await openWithReport(SNOW_REPORT);
   await pressControl('radio', 'Night');
   await pressControl('button', 'Apply');
 
   expect(getResultCard().getByText('0:25–0:45')).toBeOnTheScreen();
+});
+
+it('passes the blowing snow caution to the result', async () => {
+  await openWithReport(SNOW_REPORT);
+  await pressControl('radio', 'Night');
+
+  await pressControl('button', 'Apply');
+
   expect(getResultCard().getByText(/Blowing snow/)).toBeOnTheScreen();
 });
 
@@ -82,10 +90,15 @@ it('marks a report that becomes old while it is shown', async () => {
   expect(screen.getByRole('button', { name: 'Apply old report' })).toBeOnTheScreen();
 });
 
-it('names an unreadable group and blocks the suggestion', async () => {
+it('names an unreadable group', async () => {
   await openWithReport(SNOW_REPORT.replace('DRSN', 'FZDX'), { conditions: LIGHT_SNOW });
 
   expect(screen.getByText('Not understood: FZDX')).toBeOnTheScreen();
+});
+
+it('disables Apply for a report with an unreadable group', async () => {
+  await openWithReport(SNOW_REPORT.replace('DRSN', 'FZDX'), { conditions: LIGHT_SNOW });
+
   expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
 });
 

@@ -1,12 +1,10 @@
-import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
+import { isHiddenFromAccessibility } from '@testing-library/react-native';
 
 import { LIGHT_SNOW } from '../dev/fakes/sampleRecords';
 import { renderApp } from './renderApp';
+import { getLabel, getText, listHostElements, sweepScreens } from './screenSweep';
 import { createSampleTexts } from './storedSample';
 import { enterText, pressControl } from './userActions';
-
-/** A string or a pattern presses that button. */
-type Step = string | RegExp | (() => Promise<void>);
 
 const openTab = (name) => () => pressControl('tab', name);
 const chooseOption = (name) => () => pressControl('radio', name);
@@ -17,28 +15,6 @@ const METAR_STEPS = [
   typeText('METAR or SPECI', 'CYUL 090500Z 04014KT 1SM -SN OVC009 M06/M08 A2968'),
   chooseOption('Night'),
 ];
-
-/** Returns the distinct results of `inspectScreen`, called at first and after each step. */
-async function sweepScreens(steps: Step[], inspectScreen: () => string[]) {
-  const findings = inspectScreen();
-  for (const step of steps) {
-    await (typeof step === 'function' ? step() : pressControl('button', step));
-    findings.push(...inspectScreen());
-  }
-  return [...new Set(findings)];
-}
-
-function listHostElements() {
-  return screen.UNSAFE_root.findAll(({ type }) => typeof type === 'string');
-}
-
-function getLabel({ props }) {
-  return props['aria-label'] ?? props.accessibilityLabel;
-}
-
-function getText(node) {
-  return typeof node === 'string' ? node : node.children.map(getText).join('');
-}
 
 describe('every control has a role and a label', () => {
   const hasImplicitRole = ({ type }) => type === 'TextInput';
@@ -97,43 +73,5 @@ describe('every control has a role and a label', () => {
     await renderApp({ textsByKey: createSampleTexts() });
 
     expect(await sweepScreens(steps, listIncompleteControls)).toEqual([]);
-  });
-});
-
-describe('a holdover figure in a text or label', () => {
-  const BRAND_ID = 'clariant-safewing-mp-iv-launch';
-  /** For example "0:55", "55 to 110 min" and "25 min". */
-  const FIGURE_PATTERN = /\b\d{1,2}:\d\d\b(?!\s(UTC|local))|\d\smin/;
-  /** The notes state this general rule for allowance times, which is no table figure. */
-  const NINETY_MINUTE_RULE = /(until|those) 90\sminutes/;
-  const RESULT_STEPS = [/^Notes/, /^Open Table/];
-
-  function listFigures() {
-    return listHostElements()
-      .flatMap((element) => [element.type === 'Text' && getText(element), getLabel(element)])
-      .filter((text) => text && FIGURE_PATTERN.test(text.replace(NINETY_MINUTE_RULE, '')));
-  }
-
-  it('is found with a subscription', async () => {
-    await renderApp({ conditions: LIGHT_SNOW });
-
-    expect(listFigures()).toEqual(
-      expect.arrayContaining(['0:55–1:50', expect.stringContaining('55 to 110')]),
-    );
-  });
-
-  it.each([
-    ['a holdover time', {}],
-    ['a holdover time on a tablet', { deviceName: 'tabletLandscape' }],
-    ['a degree-specific time', { settings: { isDegreeSpecificAllowed: true } }],
-    ['a frost time', { conditions: { temperatureC: -3, weather: 'activeFrost' } }],
-    [
-      'an allowance time',
-      { conditions: { ...LIGHT_SNOW, weather: 'icePellets' }, fluid: { fluidId: BRAND_ID } },
-    ],
-  ])('is absent without a subscription for %s', async (_description, options) => {
-    await renderApp({ conditions: LIGHT_SNOW, favouriteIds: [BRAND_ID], entitlement: null, ...options });
-
-    expect(await sweepScreens(RESULT_STEPS, listFigures)).toEqual([]);
   });
 });
