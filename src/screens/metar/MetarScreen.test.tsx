@@ -67,6 +67,14 @@ it('applies the weather that an answer gives', async () => {
   expect(getResultCard().getByText('0:15–0:30')).toBeOnTheScreen();
 });
 
+it('says why heavy rain on a cold-soaked wing has no time', async () => {
+  await openWithReport('CYUL 090500Z 04014KT 2SM +RA OVC009 04/03 A2968');
+
+  await pressControl('radio', 'Yes');
+
+  expect(screen.getByText(/^No table covers heavy rain or drizzle/)).toBeOnTheScreen();
+});
+
 it('clears the earlier weather when only the temperature is applied', async () => {
   await openWithReport(RAIN_REPORT, { conditions: LIGHT_SNOW });
   await pressControl('button', 'Apply temperature only');

@@ -80,6 +80,13 @@ function explainPellets({ precipitation }: MetarReport, weather: Weather): strin
     : null;
 }
 
+function explainHeavyRain({ precipitation }: MetarReport, weather: Weather): string | null {
+  const hasHeavyRain = precipitation.some(
+    ({ code, intensity }) => (code === 'RA' || code === 'DZ') && intensity === 'heavy',
+  );
+  return weather === 'otherMixture' && hasHeavyRain ? 'No table covers heavy rain or drizzle.' : null;
+}
+
 function describeBlock(reason: BlockedReason, report: MetarReport, unit: TemperatureUnit): OutcomeText {
   switch (reason) {
     case 'unreadableGroup':
@@ -120,6 +127,7 @@ export function describeOutcome(
       const { conditions, snow } = outcome;
       const reasons = [
         explainPellets(report, conditions.weather),
+        explainHeavyRain(report, conditions.weather),
         snow && explainSnowIntensity(snow),
         WEATHER_REASONS[conditions.weather],
       ];
