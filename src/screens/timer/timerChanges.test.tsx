@@ -267,6 +267,17 @@ describe('weather change', () => {
     expect(getTimerRing().getByText('25:00')).toBeOnTheScreen();
   });
 
+  it('asks again for a snow intensity that was chosen from the visibility table of another authority', async () => {
+    await renderRunningTimer({ settings: { authority: 'TC' } });
+    await pressControl('tab', 'HOT');
+    await pressControl('radio', 'FAA');
+    await pressControl('radio', /^Moderate/);
+
+    await pressControl('button', 'Review');
+
+    expect(screen.getByRole('radio', { name: /^Moderate/ })).not.toBeChecked();
+  });
+
   it('is not offered by the calculator for better weather', async () => {
     await renderRunningTimer();
     await pressControl('tab', 'HOT');

@@ -2,6 +2,7 @@ import { selectCurrentAircraft } from '../aircraft/aircraftSlice';
 import { isSeasonUnlocked } from '../billing/isSeasonUnlocked';
 import { selectCalculatorDataset, selectConditionsInput } from '../conditions/conditionsSelectors';
 import { setConditionsForm } from '../conditions/conditionsSlice';
+import { changeConditions } from '../conditions/conditionsThunks';
 import { selectCalculation } from '../holdover/holdoverSelectors';
 import type { AppThunk } from '../store/createAppStore';
 import { createSession } from './createSession';
@@ -55,10 +56,14 @@ export function prepareWeatherChange(source: 'session' | 'calculator'): AppThunk
     const session = selectRunningSession(state);
     if (!session) return;
 
-    const sourceInput =
-      source === 'session' ? getLatestLookup(session).input : selectConditionsInput(state, 'calculator');
-    const form = { input: { ...sourceInput, authority: session.authority }, lastUsedAt: clock.getNowMs() };
-    dispatch(setConditionsForm({ target: 'weatherChange', form }));
+    const { authority } = session;
+    const input =
+      source === 'session'
+        ? { ...getLatestLookup(session).input, authority }
+        : selectConditionsInput(state, 'calculator');
+    dispatch(setConditionsForm({ target: 'weatherChange', form: { input, lastUsedAt: clock.getNowMs() } }));
+    // Clears a snow intensity whose visibility range differs under `authority`.
+    dispatch(changeConditions('weatherChange', { authority }));
   };
 }
 
