@@ -34,7 +34,9 @@ const snowtam = fc
       return items.map((item, index) => (hasItemLetters ? `${'BCDEFGH'[index]}) ${item}` : item)).join(' ');
     });
     return { runways, text: `SWEN0149 ENGM 01090455 (SNOWTAM 0149 ENGM ${lines.join(' ')} ${remarkText})` };
-  });
+  })
+  // This text is valid with `WET` and with `WET ICE` as item G, so its line breaks are significant.
+  .filter(({ text }) => !text.includes('/WET ICE PATCHES'));
 
 function expectRunways(text: string, runways: object[]) {
   expect(decodeRunwayReports(text, NOW).reports).toMatchObject([{ aerodrome: 'ENGM', runways, errors: [] }]);

@@ -53,8 +53,8 @@ describe('decodeRunwayReports', () => {
     expect(otherText).toEqual([entry]);
   });
 
-  it('ends a SNOWTAM at its closing parenthesis', () => {
-    const { otherText } = decodeText(`(SNOWTAM 0001 ENGM ${WET_LINE} TWY A (NORTH) POOR.)\nFUEL 8200 KG`);
+  it.each(['TWY A (NORTH) POOR.', 'ICE ON TWY M'])('ends a SNOWTAM at the parenthesis after %j', (remark) => {
+    const { otherText } = decodeText(`(SNOWTAM 0001 ENGM ${WET_LINE} ${remark})\nFUEL 8200 KG`);
 
     expect(otherText).toEqual(['FUEL 8200 KG']);
   });

@@ -40,6 +40,13 @@ export function getMonthDigits(monthName: string): string {
   return String(MONTH_NAMES.findIndex((name) => name.toUpperCase() === monthName) + 1).padStart(2, '0');
 }
 
+/** Parses `DD MON YYYY hh:mm` or `DD MON hh:mm YYYY`. Returns null for anything else. */
+export function parseDateWithMonthName(text: string): number | null {
+  const [day, monthName = '', thirdPart = '', lastPart = ''] = text.split(/\s/);
+  const [year, time] = thirdPart.includes(':') ? [lastPart, thirdPart] : [thirdPart, lastPart];
+  return parseFullTime(`${year}${getMonthDigits(monthName)}${day}${time}`);
+}
+
 export function createValidity(observedAt: number | null, validityHours: number): Validity {
   return { observedAt, expiresAt: observedAt === null ? null : observedAt + validityHours * HOUR_MS };
 }

@@ -1,5 +1,5 @@
-import { findFiconEnd, findFiconHeader } from './northAmerica/ficonBoundaries';
-import { findRscHeader, RSC_ADDITIONAL_INFORMATION, RSC_LINE_PATTERN } from './northAmerica/decodeRsc';
+import { FICON_ANCHOR_PATTERN, findFiconEnd, findFiconHeader } from './northAmerica/ficonBoundaries';
+import { findRscHeader, isRscContinuation, RSC_LINE_PATTERN } from './northAmerica/rscBoundaries';
 import { DOMESTIC_TITLE_PATTERN, NOTAM_TITLE_PATTERN, TRANSPORT_PATTERN } from './notamEnvelope';
 import { MONTH_PATTERN } from './reportTime';
 import type { Message } from './runwayReportTypes';
@@ -14,15 +14,17 @@ interface MessageRange {
   headerStart: number;
   bodyStart: number;
   lastAnchorEnd: number;
+  /** The last word of each anchor, which in a SNOWTAM is item C. */
+  designators: Set<string>;
 }
 
-const ANCHOR = new RegExp(String.raw`(\bFICON\b)|(${RSC_LINE_PATTERN})|${RUNWAY_LINE_PATTERN}`, 'g');
+const ANCHOR = new RegExp(`(${FICON_ANCHOR_PATTERN})|(${RSC_LINE_PATTERN})|${RUNWAY_LINE_PATTERN}`, 'g');
 
 /** Bounds the backward search from an anchor, which keeps the total time linear. */
 const MAX_HEADER_LENGTH = 800;
 
 /** Each returns the suffix of `precedingText` that is the header, or null if the anchor starts no report. */
-const HEADER_FINDERS: Record<Family, (precedingText: string) => string | null> = {
+const HEADER_FINDERS: Record<Family, (precedingText: string, anchorText: string) => string | null> = {
   snowtam: findSnowtamHeader,
   ficon: findFiconHeader,
   rsc: findRscHeader,
@@ -41,6 +43,9 @@ const NEXT_ENTRY = new RegExp(
   ].join('|'),
 );
 
+/** Captures an item letter. At the end of a line, the letter in `TWY M)` is a name instead. */
+const PARENTHESIS = /\s(?:TWY|APN|APRON)\s[A-T]\)(?=\n(?!\d|NIL))|(?:^|[\s.])([A-T])\)|[()]/g;
+
 function getFamily([, ficonKeyword, rscKeyword]: RegExpMatchArray): Family {
   if (ficonKeyword) return 'ficon';
   return rscKeyword ? 'rsc' : 'snowtam';
@@ -49,10 +54,11 @@ function getFamily([, ficonKeyword, rscKeyword]: RegExpMatchArray): Family {
 /** Returns the offset after the first `)` that closes neither an item letter nor a `(` in `text`. */
 function findClosingParenthesis(text: string): number {
   let depth = 0;
-  for (const match of text.matchAll(/(?:^|[\s.])[A-T]\)|[()]/g)) {
-    if (match[0] === '(') depth++;
+  for (const match of text.matchAll(PARENTHESIS)) {
+    const [token, itemLetter] = match;
+    if (token === '(') depth++;
     else if (depth > 0) depth--;
-    else if (match[0] === ')') return match.index + 1;
+    else if (!itemLetter) return match.index + token.length;
   }
   return text.length;
 }
@@ -69,15 +75,22 @@ function findMessageEnd(family: Family, text: string): number {
 
 /** Tells whether a headerless runway line continues the message whose last anchor precedes `gap`. */
 function isContinuation(family: Family, gap: string): boolean {
-  if (family === 'rsc') return !RSC_ADDITIONAL_INFORMATION.test(gap) && !/\bE\)/.test(gap);
+  if (family === 'rsc') return isRscContinuation(gap);
   return findMessageEnd(family, gap) === gap.length;
 }
 
-/** Tells whether `header` is empty, or only repeats the aerodrome inside the titled SNOWTAM at `range`. */
-function isRedundantHeader(header: string | null, range: MessageRange, text: string): boolean {
+/** Tells whether `header` is empty, or only repeats the aerodrome of the SNOWTAM at `range`. */
+function isRedundantHeader(
+  header: string | null,
+  designator: string,
+  range: MessageRange,
+  text: string,
+): boolean {
   if (header === null || !/^[A-Z]{4}\s$/.test(header)) return header === '';
   const currentHeader = text.slice(range.headerStart, range.bodyStart);
-  return currentHeader.includes('(SNOWTAM') && currentHeader.includes(header.trim());
+  // Without parentheses, a second line for the same runway starts another SNOWTAM.
+  const mayContinue = currentHeader.includes('(SNOWTAM') || !range.designators.has(designator);
+  return mayContinue && currentHeader.includes(header.trim());
 }
 
 function findMessageRanges(text: string): MessageRange[] {
@@ -86,19 +99,26 @@ function findMessageRanges(text: string): MessageRange[] {
   for (const anchor of text.matchAll(ANCHOR)) {
     const family = getFamily(anchor);
     const gap = text.slice(previousAnchorEnd, anchor.index);
-    const header = HEADER_FINDERS[family](gap.slice(-MAX_HEADER_LENGTH));
+    const header = HEADER_FINDERS[family](gap.slice(-MAX_HEADER_LENGTH), anchor[0]);
     const currentRange = ranges[ranges.length - 1];
     const isAdjacent = currentRange?.family === family && currentRange.lastAnchorEnd === previousAnchorEnd;
     const lastAnchorEnd = anchor.index + anchor[0].length;
+    const designator = anchor[0].split(/\s/).pop() ?? '';
 
-    if (isAdjacent && isRedundantHeader(header, currentRange, text) && isContinuation(family, gap)) {
+    if (
+      isAdjacent &&
+      isRedundantHeader(header, designator, currentRange, text) &&
+      isContinuation(family, gap)
+    ) {
       currentRange.lastAnchorEnd = lastAnchorEnd;
+      currentRange.designators.add(designator);
     } else if (header !== null) {
       ranges.push({
         family,
         headerStart: anchor.index - header.length,
         bodyStart: anchor.index,
         lastAnchorEnd,
+        designators: new Set([designator]),
       });
     }
     previousAnchorEnd = lastAnchorEnd;

@@ -1,5 +1,5 @@
 import { describeRunways, type RunwayReadout } from '../../../services/runwayReport/readout/describeRunways';
-import { findSupersededReports } from '../../../services/runwayReport/readout/reportAge';
+import { findSupersededReports } from '../../../services/runwayReport/readout/findSupersededReports';
 import type { DecodeResult, Remark, RunwayReport } from '../../../services/runwayReport/runwayReportTypes';
 
 /** A virtualised list mounts whole rows, so long content is spread over several cards. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { StoredCollection } from '../../storage/storedCollection';
 import type { ConditionCode } from '../brakingAction';
-import { findSupersededReports } from '../readout/reportAge';
+import { findSupersededReports } from '../readout/findSupersededReports';
 import { formatAerodromes, formatReportName } from '../readout/reportLabels';
 import { getNewestValidity } from '../reportTime';
 import type { RunwayReport, SnowtamRunway } from '../runwayReportTypes';

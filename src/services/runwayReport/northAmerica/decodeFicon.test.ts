@@ -61,6 +61,34 @@ describe('a runway FICON', () => {
     expect(decodeText('RWY 15 FICON 10 PCT ICE', endTime).expiresAt).toBe(Date.parse(expected));
   });
 
+  it('expires at an end that is stated with the name of its month', () => {
+    const [report] = decodeAll(
+      'RWY 15 FICON 10 PCT ICE OBS AT 2701090410. 09 JAN 04:10 2027 UNTIL 09 JAN\n05:00 2027.',
+    );
+
+    expect(report.expiresAt).toBe(Date.parse('2027-01-09T05:00Z'));
+  });
+
+  it('does not read a year on the previous line as the aerodrome', () => {
+    expect(decodeAll('CREATED: 09 JAN 04:10\n2027\nRWY 15 FICON 10 PCT ICE')[0].aerodrome).toBeNull();
+  });
+
+  it('is not part of a taxiway NOTAM on the previous line', () => {
+    expect(decodeAll('TWY A EDGE LGT OBSC\nBTV RWY 15 FICON 1/1/1 100 PCT ICE')).toMatchObject([
+      { aerodrome: 'BTV', movementArea: null, runways: [{ designator: '15' }] },
+    ]);
+  });
+
+  it('does not apply a first third with its own treatment to the other thirds', () => {
+    const { runways } = decodeText('RWY 15 FICON 5/1/1 100 PCT WET SANDED, 100 PCT ICE, 90 PCT ICE');
+
+    expect(runways[0].thirds).toMatchObject([
+      { layers: [] },
+      { layers: [{ surface: 'ICE' }] },
+      { layers: [{ surface: 'ICE' }] },
+    ]);
+  });
+
   it.each([
     ['conditionCodes', '5/8/5', 'RWY 15 FICON 5/8/5 100 PCT WET'],
     ['surface', '100 PCT WET SNW', 'RWY 15 FICON 5/5/5 100 PCT WET SNW'],
@@ -79,6 +107,10 @@ describe('a taxiway or apron FICON', () => {
     'HOLDING BAY FOR RWY 33',
   ])('has no runway for %j', (subject) => {
     expect(decodeAll(`${subject} FICON ICE OBS AT 2701090410.`)).toMatchObject([{ runways: [] }]);
+  });
+
+  it('has no runway when it has codes and wraps before the runway that locates it', () => {
+    expect(decodeAll('TWY C BTN TWY A AND\nRWY 15 FICON 1/1/1 100 PCT ICE')).toMatchObject([{ runways: [] }]);
   });
 
   it('describes the area and its condition', () => {

@@ -4,9 +4,9 @@ import { joinLines } from '../normalizeText';
 import { parseNotamEnvelope } from '../notamEnvelope';
 import { decodeRemarks } from '../remarks/decodeRemarks';
 import { capitalizeText, expandFreeText } from '../remarks/expandFreeText';
-import { createValidity, parseFullTime } from '../reportTime';
+import { createValidity, parseDateWithMonthName, parseFullTime } from '../reportTime';
 import type { FiconReport, FiconRunway, FieldError, Message, Remark, Validity } from '../runwayReportTypes';
-import { FICON_TIMES, LOCATION_PATTERN } from './ficonBoundaries';
+import { FICON_TIMES, LOCATION_PATTERN, VALIDITY_PATTERN } from './ficonBoundaries';
 import { parseRunwayCondition } from './runwayCondition';
 
 const MAX_VALIDITY_HOURS = 24;
@@ -16,6 +16,8 @@ const TREATMENT = String.raw`(?:PLOWED|SWEPT|SANDED|DEICED|\d{1,3} ?FT WID)\b`;
 const OTHER_CLAUSE = String.raw`(?:(?:\d )?[\d/]{1,4} ?(?:IN|FT) (?:SNOWBANKS?|BERMS?|WINDROWS?|DRIFTS?|SN PILES?)|REMAINDER|BA)\b`;
 const CONDITION_END = new RegExp(String.raw` (?:${TREATMENT}|${OTHER_CLAUSE})|\.(?!\d)|$`);
 const CLAUSE_START = new RegExp(` ${OTHER_CLAUSE}`, 'g');
+const FIRST_TWO_THIRDS = /^[^,]*,[^,]*,(?= ?(?:\d{1,3} ?PR?CT|PATCHY|DRY|WET)\b)/;
+const TRAILING_VALIDITY = new RegExp(` ${VALIDITY_PATTERN}$`);
 
 function decodeClauses(text: string): Remark[] {
   return decodeRemarks(` ${text}`.replace(CLAUSE_START, '.$&'));
@@ -31,7 +33,9 @@ function getValidity(observedAt: number | null, statedEnd: number | null): Valid
 }
 
 function decodeRunway(designator: string, description: string, validity: Validity): FiconRunway {
-  const conditionEnd = description.search(CONDITION_END);
+  // If a clause in the first third ended the condition, that third would describe the whole runway.
+  const lastThirdStart = FIRST_TWO_THIRDS.exec(description)?.[0].length ?? 0;
+  const conditionEnd = lastThirdStart + description.slice(lastThirdStart).search(CONDITION_END);
   const { codes, surface, thirds } = parseRunwayCondition(description.slice(0, conditionEnd));
   return {
     designator,
@@ -58,8 +62,9 @@ export function decodeFicon({ header, body, rawText }: Message): FiconReport {
   const [description = '', endWithoutObservation] = text
     .replace(FICON_TIMES, '')
     .trim()
-    .split(/ \d{10}-(\d{10})(?:EST)?$/);
-  const statedEnd = parseFullTime(endAfterObservation ?? endWithoutObservation) ?? envelope.endsAt;
+    .split(TRAILING_VALIDITY);
+  const endText = endAfterObservation ?? endWithoutObservation ?? '';
+  const statedEnd = parseFullTime(endText) ?? parseDateWithMonthName(endText) ?? envelope.endsAt;
   const validity = getValidity(parseFullTime(timeText), statedEnd);
   const timeErrors: FieldError[] =
     timeText && validity.observedAt === null ? [{ field: 'observationTime', rawText: timeText }] : [];

@@ -69,6 +69,12 @@ describe('an RSC', () => {
     });
   });
 
+  it.each(['CYUL MONTREAL', 'MONTREAL (CYUL)'])('excludes a runway after the heading %j', (heading) => {
+    const { runways } = decodeText(`RSC 04/22 DRY. ${VALIDITY}\n${heading}\nRSC 10/28 DRY. ${VALIDITY}`);
+
+    expect(runways).toMatchObject([{ designator: '04/22' }]);
+  });
+
   it.each([
     ['conditionCodes', `RSC 07 6/6 DRY, DRY, DRY. ${VALIDITY}`],
     ['surface', `RSC 04/22 100 PCT DRY SONW. ${VALIDITY}`],

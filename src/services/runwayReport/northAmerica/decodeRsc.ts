@@ -1,31 +1,20 @@
 import { HOUR_MS } from '../../clock/Clock';
 import { checkDesignator, collectErrors } from '../fields';
 import { joinLines } from '../normalizeText';
-import { ENVELOPE_PATTERN, parseNotamEnvelope } from '../notamEnvelope';
+import { parseNotamEnvelope } from '../notamEnvelope';
 import { decodeRemarks } from '../remarks/decodeRemarks';
 import { attachNotices } from '../remarks/runwayNotices';
 import { getMonthDigits, getNewestValidity, parseYearlessTime } from '../reportTime';
 import type { Message, RscReport, RscRunway, Validity } from '../runwayReportTypes';
 import { extractCrfi } from './crfi';
 import { parseRunwayCondition } from './runwayCondition';
+import { RSC_ADDITIONAL_INFORMATION, RSC_LINE_PATTERN, RSC_LOCATION_PATTERN } from './rscBoundaries';
 
-export const RSC_LINE_PATTERN = String.raw`\bRSC\s(?=\d\d?[A-Z]?[\s/])`;
-/** Starts the section after the runway lines. A runway line, which ends with its validity, can name a CRFI too. */
-export const RSC_ADDITIONAL_INFORMATION =
-  /\bADDN\sNON-\s?GRF\/\s?TALPA\sINFO:?|\b(?=CRFI\s\d\d[LCR]?[\s/]|RMK:)(?!(?:(?!RSC\s)[\s\S]){0,120}VALID\s\w{3}\s\d)/;
-
-const LOCATION = String.raw`\bC(?:[YZ][A-Z]{2}|[A-Z]{2}\d)\s`;
-const HEADER = new RegExp(`(?:${ENVELOPE_PATTERN})?(?:${LOCATION})?$`);
-const TRAILING_LOCATION = new RegExp(`${LOCATION}$`);
+const TRAILING_LOCATION = new RegExp(String.raw`${RSC_LOCATION_PATTERN}\s$`);
 const LINE_START = new RegExp(RSC_LINE_PATTERN);
 const VALIDITY = /\bVALID (\w{3} \d\w? \w{1,5}) ?- ?(\w{3} \d\w? \w{1,5})/;
 const CLEARED_WIDTH = /\. (\d{2,3}) ?FT WIDTH(?=\.)/;
 const HALF_YEAR_MS = 182 * 24 * HOUR_MS;
-
-/** Returns the suffix of `precedingText` that introduces an RSC; empty if there is none. */
-export function findRscHeader(precedingText: string): string {
-  return HEADER.exec(precedingText)?.[0] ?? '';
-}
 
 /** Parses `FEB 07 1327`. */
 function parseNamedTime(text: string, referenceTime: number): number | null {

@@ -1,7 +1,8 @@
 import { formatReportTime } from '../reportTime';
 import type { DecodeResult, RunwayReport, Validity } from '../runwayReportTypes';
 import { describeRunways, getSectionLabel, type RunwayReadout, type RunwaySection } from './describeRunways';
-import { findSupersededReports, getFreshness } from './reportAge';
+import { findSupersededReports } from './findSupersededReports';
+import { getFreshness } from './reportAge';
 import { formatAerodromes, formatFieldError, formatReportName } from './reportLabels';
 
 function joinPresent(parts: (string | false | null)[], separator: string): string {

@@ -1,7 +1,8 @@
 import { decodeRunwayReports } from '../decodeRunwayReports';
 import { describeRunways } from './describeRunways';
 import { formatShareText } from './formatShareText';
-import { findSupersededReports, formatReportAge, getFreshness } from './reportAge';
+import { findSupersededReports } from './findSupersededReports';
+import { formatReportAge, getFreshness } from './reportAge';
 
 const NOW = new Date('2027-01-09T05:30:00Z');
 const WET = '01L 5/5/5 100/100/100 NR/NR/NR WET/WET/WET';
@@ -48,6 +49,17 @@ describe('findSupersededReports', () => {
 
     expect([...findSupersededReports(reports)]).toEqual([reports[1]]);
   });
+
+  it.each(['01090455', '01090355'])(
+    'finds the SNOWTAM that a correction with the time %s replaces',
+    (time) => {
+      const { reports } = decodeText(
+        `(SNOWTAM 0007 ENGM 01090455 ${WET}) SWEN0007 ENGM ${time} COR (SNOWTAM 0007 ENGM ${time} ${WET})`,
+      );
+
+      expect([...findSupersededReports(reports)]).toEqual([reports[0]]);
+    },
+  );
 
   it('finds a FICON that a later NOTAM cancels', () => {
     const items = 'A) KBTV B) 2701090410 E) RWY 15 FICON 10 PCT ICE OBS AT 2701090410.';

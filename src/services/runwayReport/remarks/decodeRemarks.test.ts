@@ -1,5 +1,4 @@
 import { decodeRemarks } from './decodeRemarks';
-import { attachNotices } from './runwayNotices';
 
 describe('decodeRemarks', () => {
   it.each([
@@ -21,6 +20,10 @@ describe('decodeRemarks', () => {
     ['RWY 09 SECOND PART RWYCC DOWNGRADED', 'downgraded', 'Runway 09 middle third: code downgraded'],
     ['RWY 09 UPGRADED', 'upgraded', 'Runway 09: code upgraded'],
     ['RWY 09/27 AND APN W CLSD', 'closed', 'Runway 09/27 and apron W closed'],
+    ['AD CLSD DUE TO SN', 'closed', 'Aerodrome closed due to snow'],
+    ['LDA RWY 09 REDUCED TO 1450', 'shortened', 'Landing distance available runway 09 reduced to 1450'],
+    ['ALL TWYS DOWNGRADED', 'freeText', 'All taxiways downgraded'],
+    ['ILS RWY 09 U/S', 'caution', 'ILS runway 09 unserviceable'],
     ['RWY 09 EXIT B3 CLSD', 'caution', 'Runway 09 exit B3 closed'],
     ['FROSEN RUTS BTN THR AND TWY C', 'freeText', 'Frosen ruts between threshold and taxiway C'],
   ])('converts %j to plain English', (rawText, kind, text) => {
@@ -35,31 +38,20 @@ describe('decodeRemarks', () => {
     expect(decodeRemarks(text).map(({ rawText }) => rawText)).toEqual(['TWY A CLOSED', 'RWY 09 CLOSED']);
   });
 
+  it.each([
+    ['RWY 04 LOOSE SAND ', 'RWY 09 CLOSED'],
+    ['RWY 04 CONTAMINATION 50 PER CENT ', 'RWY 09 NOT IN USE'],
+    ['DRIFTING SNOW ', 'RWY 09 REDUCED TO 1450'],
+    ['RWY 04 DOWNGRADED ', 'RWY 09 UPGRADED'],
+    ['RWY 04 CHEMICALLY TREATED, ', 'RWY 09 DOWNGRADED'],
+    ['TWY A SANDED/', 'RWY 09 CLOSED'],
+  ])('separates %j from the notice %j', (phrase, notice) => {
+    expect(decodeRemarks(phrase + notice)[1]).toMatchObject({ rawText: notice });
+  });
+
   it('merges the same grading of all three thirds', () => {
     const text = ['FIRST', 'SECOND', 'THIRD'].map((part) => `RWY 09 ${part} PART RWYCC UPGRADED`).join(' / ');
 
     expect(decodeRemarks(text)).toMatchObject([{ kind: 'upgraded', text: 'Runway 09: all codes upgraded' }]);
-  });
-});
-
-describe('attachNotices', () => {
-  const attachRemarkText = (text: string) =>
-    attachNotices(
-      [
-        { designator: '04L', remarks: [] },
-        { designator: '04R', remarks: [] },
-      ],
-      decodeRemarks(text),
-    );
-
-  it('attaches a notice for the opposite direction to the same runway', () => {
-    expect(attachRemarkText('RWY 22L NOT IN USE')).toMatchObject({
-      runways: [{ remarks: [] }, { remarks: [{ kind: 'closed' }] }],
-      remarks: [],
-    });
-  });
-
-  it('keeps a notice for an unreported runway among the remarks', () => {
-    expect(attachRemarkText('RWY 15 CLOSED').remarks).toMatchObject([{ kind: 'closed' }]);
   });
 });

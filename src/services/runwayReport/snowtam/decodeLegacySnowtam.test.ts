@@ -40,6 +40,13 @@ describe('a SNOWTAM in the old format', () => {
     expect(report.remarks).toMatchObject([{ text: 'Apron dry snow over compacted snow, friction poor' }]);
   });
 
+  it('reads a runway that follows item T', () => {
+    expect(decodeText('F) 2/2/2 T) SANDED C) 13 F) 7/7/7').runways).toMatchObject([
+      { designator: '08' },
+      { designator: '13' },
+    ]);
+  });
+
   it('describes the cleared length as a shortened runway', () => {
     expect(decodeText('D) 1600 F) 4/4/4').runways[0].remarks).toMatchObject([
       { kind: 'shortened', text: 'Cleared length in metres: 1600' },

@@ -15,6 +15,9 @@ const GRF_ITEM = new RegExp(
   String.raw`\b(?:C\)\s?\w{1,4}\s|[DE]\)\s?)\w{1,3}/\w{1,3}/|\bG\)\s?${SURFACE_PATTERN}`,
 );
 
+/** Free text, which can contain item letters, up to the next runway. */
+const ITEM_T = / T\)(.*?)(?= B\) ?\d{8} C\)| C\) ?\d\d[LCR]? [D-F]\)|$)/g;
+
 interface Item {
   letter: string;
   text: string;
@@ -81,7 +84,7 @@ function decodeRunway({ timeText, designator, items }: RunwayItems, referenceTim
 export function decodeLegacySnowtam({ header, body, rawText }: Message, now: number): LegacySnowtamReport {
   const { referenceTime, errors, ...identity } = parseSnowtamHeader(header, now);
   const freeTexts: string[] = [];
-  const itemText = joinLines(body).replace(/ T\)(.*?)(?= B\) ?\d{8} C\)|$)/g, (_, freeText: string) => {
+  const itemText = joinLines(body).replace(ITEM_T, (_, freeText: string) => {
     freeTexts.push(freeText);
     return '';
   });

@@ -88,6 +88,21 @@ describe('a well-formed SNOWTAM', () => {
     expect(decodeText(`(SNOWTAM 0149 ENGM ${RUNWAY_LINE}\n${text}\n${RUNWAY_LINE})`).runways).toHaveLength(2);
   });
 
+  it('stays one report when the aerodrome is repeated before another runway', () => {
+    const { runways } = decodeText(`ENGM\n${RUNWAY_LINE}\nENGM\n${RUNWAY_LINE.replace('01L', '01R')}`);
+
+    expect(runways).toMatchObject([{ designator: '01L' }, { designator: '01R' }]);
+  });
+
+  it.each(['ALL TWYS POOR (EXC TWY B)', 'APRON (STAND K) POOR'])(
+    'does not read the name in %j as an item letter',
+    (rawText) => {
+      expect(decodeText(`(SNOWTAM 0149 ENGM ${RUNWAY_LINE} ${rawText}.)`).remarks).toMatchObject([
+        { rawText },
+      ]);
+    },
+  );
+
   it('marks a correction', () => {
     expect(decodeText(`COR\nENGM\n${RUNWAY_LINE}`).status).toBe('correction');
   });
@@ -134,6 +149,10 @@ describe('the end of item G', () => {
     ['WET S) 40', 'WET', '40'],
     ['WET\n\nSNOW ON SHOULDERS', 'WET', 'SNOW ON SHOULDERS'],
     ['WET TAXI WITH CAUTION', 'WET', 'TAXI WITH CAUTION'],
+    ['WET 20 KT CROSSWIND', 'WET', '20 KT CROSSWIND'],
+    ['WET ICE PATCHES ON TWY A', 'WET', 'ICE PATCHES ON TWY A'],
+    ['WET SNOW\nCLEARING IN PROGRESS', 'WET SNOW', 'CLEARING IN PROGRESS'],
+    ['WET ICE\nRUTS ON TWY A', 'WET ICE', 'RUTS ON TWY A'],
     ['WET 50 PCT OF APRON ICY', 'WET', '50 PCT OF APRON ICY'],
   ])('splits %j into surface and remark', (text, surface, remark) => {
     const report = decodeWith({ G: `WET/WET/${text}`, H: '' });
@@ -157,6 +176,12 @@ describe('the end of item G', () => {
       'WET',
       null,
     ]);
+  });
+
+  it.each([' ', '\n'])('flags a last third that may repeat the middle one, split by %j', (separator) => {
+    const { errors } = decodeWith({ G: `ICE/DRY SNOW/DRY${separator}SNOW IN PATCHES`, H: '' });
+
+    expect(errors).toMatchObject([{ field: 'G', rawText: 'ICE/DRY SNOW/DRY SNOW IN PATCHES' }]);
   });
 
   it('does not read a misspelt last word as the aerodrome of the next line', () => {

@@ -18,13 +18,21 @@ export const RUNWAY_LINE_PATTERN = [
     String.raw`(?=\s${ITEM_LETTER}?\d/\d/\d\s(?:(?:E\)\s?)?\d{2,3}|${ITEM_LETTER}{0,3}${SURFACE_PATTERN})/)`,
 ].join('|');
 
-const ITEM_LETTERS = /(^|\s)(?:[B-H]\)\s?)+/g;
-const REMARK_ITEM_LETTER = /[\s.][I-T]\)/g;
+const PARENTHESES_OR_ITEM_LETTERS = /(\([^()]*\))|(^|\s)(?:[B-H]\)\s?)+/g;
+const PARENTHESES_OR_REMARK_LETTER = /(\([^()]*\))|[\s.][I-T]\)/g;
 const ITEMS_B_AND_C = /^(?:(\w{5,12})\s)?(?:RWY\s?)?(?:(?!\d\/\d\/)(\S+)\s?)?/;
 /** A token without a word, or any token in front of a numeric triple. */
 const NUMERIC_TOKEN =
   /^(?:(?![^\s\d]*[A-Z]{3})[^\s.]\S*|\S*\/(?:\d|NIL)\S*|\S+(?=\s(?:NR|\d+)\/(?:NR|\d+)\/))(?:\s|$)/;
 const SURFACE_WORD = /DRY|WET|ICE|SLUSH|FROST/;
+
+/** The letter of a remark becomes a full stop. Text in parentheses, such as `(EXC TWY B)`, is unchanged. */
+function removeItemLetters(line: string): string {
+  return line
+    .replace(PARENTHESES_OR_REMARK_LETTER, (_, parenthesizedText?: string) => parenthesizedText ?? '. ')
+    .replace(PARENTHESES_OR_ITEM_LETTERS, '$1$2')
+    .trim();
+}
 
 /** Reads the tokens of items D to F, which end where the words of item G begin. */
 function readNumericTokens(text: string): { tokens: string[]; remainingText: string } {
@@ -48,7 +56,7 @@ function readWidth(text: string, isItemGValid: boolean): { widthText: string | n
     return { widthText: null, remarkText: text };
 
   const remarkText = text.slice(match.length);
-  const opensRemark = /^\s(?:PCT|PERCENT|PER|CM|MM|FT|METERS|METRES|MIN|CLOSED|CLSD)\b|^\.\d/.test(
+  const opensRemark = /^\s(?:PCT|PERCENT|PER|CM|MM|FT|KTS?|METERS|METRES|MIN|CLOSED|CLSD)\b|^\.\d/.test(
     remarkText,
   );
   const isInSentence = !REMARK_START.test(remarkText) && !remarkText.startsWith('\n');
@@ -64,7 +72,7 @@ export function parseRunwayLine(
   referenceTime: number,
 ): { runway: SnowtamRunway; remarkText: string } {
   const itemLetters = line.match(/\b[EF](?=\)\s?(?:\d|NR))/g) ?? [];
-  const text = line.replace(REMARK_ITEM_LETTER, '. ').replace(ITEM_LETTERS, '$1').trim();
+  const text = removeItemLetters(line);
   const [itemsBAndC = '', timeText = '', designator = ''] = ITEMS_B_AND_C.exec(text) ?? [];
   const numeric = readNumericTokens(text.slice(itemsBAndC.length));
   const { surfaces, remainingText } = readSurfaceConditions(numeric.remainingText);

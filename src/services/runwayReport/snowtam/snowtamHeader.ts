@@ -1,6 +1,6 @@
 import { joinLines } from '../normalizeText';
 import { ENVELOPE_PATTERN, parseNotamEnvelope, TRANSPORT_PATTERN } from '../notamEnvelope';
-import { getMonthDigits, MONTH_PATTERN, parseFullTime } from '../reportTime';
+import { MONTH_PATTERN, parseDateWithMonthName } from '../reportTime';
 import type { SnowtamReport } from '../runwayReportTypes';
 import { resemblesContaminant } from './surfaceConditions';
 
@@ -19,7 +19,7 @@ const HEADER = new RegExp(
 
 const HEADING = new RegExp(HEADING_PATTERN);
 const AERODROMES = new RegExp(AERODROME_PATTERN, 'g');
-const BULLETIN_DATE = new RegExp(String.raw`(\d\d)\s(${MONTH_PATTERN})\s(\d{4})\s(\d\d:\d\d)(?:\sFROM:)?`);
+const BULLETIN_DATE = new RegExp(String.raw`(\d\d\s${MONTH_PATTERN}\s\d{4}\s\d\d:\d\d)(?:\sFROM:)?`);
 const BEFORE_ITEM_A = new RegExp(
   String.raw`^[\s\S]*(?:SNOWTAM(?:\s?(?:NR\s)?\d{1,4}\b)?|${HEADING_PATTERN}|\bE\)|${TRANSPORT_PATTERN})`,
 );
@@ -46,11 +46,6 @@ interface SnowtamHeader extends Pick<
   referenceTime: number;
 }
 
-function parseBulletinDate(header: string): number | null {
-  const [, day, monthName, year, time] = BULLETIN_DATE.exec(header) ?? [];
-  return monthName ? parseFullTime(`${year}${getMonthDigits(monthName)}${day}${time}`) : null;
-}
-
 export function parseSnowtamHeader(header: string, now: number): SnowtamHeader {
   const envelope = parseNotamEnvelope(header);
   const [, headingSerialNumber, headingAerodrome] = HEADING.exec(header) ?? [];
@@ -73,6 +68,6 @@ export function parseSnowtamHeader(header: string, now: number): SnowtamHeader {
     replacedSerialNumber: envelope.replacedSerialNumber,
     status: envelope.status === 'issued' && /\bCOR\b/.test(header) ? 'correction' : envelope.status,
     errors: isItemAValid ? [] : [{ field: 'A', rawText: itemA }],
-    referenceTime: envelope.startsAt ?? parseBulletinDate(header) ?? now,
+    referenceTime: envelope.startsAt ?? parseDateWithMonthName(BULLETIN_DATE.exec(header)?.[1] ?? '') ?? now,
   };
 }

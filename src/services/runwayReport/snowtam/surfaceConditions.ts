@@ -25,7 +25,7 @@ export const SURFACE_CONDITIONS = [
 /** Spaces are optional, because a line break inside a phrase can get lost. */
 export const SURFACE_PATTERN = `(?:${SURFACE_CONDITIONS.join('|').replace(/ /g, String.raw`\s?`)}|NR)`;
 
-/** After `SNOW` or `ICE`, these words show that it opens a remark: `WET/WET/WET ICE PATCHES ON TWY A`. */
+/** After `SNOW` or `ICE`, these words suggest that it opens a remark: `WET/WET/WET ICE PATCHES ON TWY A`. */
 const REMARK_PREDICATE_PATTERN = String.raw`\s(?:BANKS?|DRIFTS|PILES?|REMOVAL|CLEARANCE|CLEARING|PATCHES|RIDGES|RUTS|DEPOSITS|ALONG|OUTSIDE|[LR]{1,2}\d\d|CONFINED|FORMATION|ACCUMULATION|IN|OR|AT|ON\s(?:ALL|THE|RWY|TWY|APN|(?!TO)[A-Z]{4,20}))\b`;
 
 export const REMARK_START = new RegExp(
@@ -40,7 +40,7 @@ const LEADING_SURFACE = new RegExp(
 const INTERRUPTED_PHRASE = new RegExp(
   String.raw`^[^/]{0,200}\n(?:SNOW|ICE|ON\sTOP)\b(?!${REMARK_PREDICATE_PATTERN})`,
 );
-const FIRST_TWO_THIRDS = /^[^/.]{0,50}\/[^/.]{0,50}\/\s?/;
+const FIRST_TWO_THIRDS = /^[^/.]{0,50}\/([^/.]{0,50})\/\s?/;
 const UNKNOWN_PHRASE_END = /\s(?:\d|(?:RWY|TWYS?|APRONS?|APNS?|ALL|REMARK|RMK|DRIFTING)\b)|[.\n]|$/;
 
 const removeSpaces = (text: string): string => text.replace(/\s/g, '');
@@ -76,18 +76,31 @@ function isCompleteSurface(surface: string, followingText: string): boolean {
   return !/^(?:DRY|WET)\n\w+$/.test(surface);
 }
 
+/**
+ * In `WET SNOW CLEARING IN PROGRESS`, `SNOW` can end item G or open the remark. Tells whether a line break after
+ * it, or the same phrase in the middle third, suggests item G.
+ */
+function mayIncludeNextWord(surface: string, followingText: string, middleThird: string): boolean {
+  const [, noun, separator] = /^\s(SNOW|ICE)(\s)/.exec(followingText) ?? [];
+  if (!noun || !SURFACES_BY_LETTERS.has(surface + noun)) return false;
+  return separator === '\n' || removeSpaces(middleThird) === surface + noun;
+}
+
 /** Returns the length of item G at the start of `text`. */
 function measureItem(text: string): number {
-  const lastThirdStart = FIRST_TWO_THIRDS.exec(text)?.[0].length ?? 0;
-  const hasThreeParts =
-    lastThirdStart > 0 && !/\b(?:RWY|TWYS?|REMARK|RMK)\b/.test(text.slice(0, lastThirdStart));
-  if (!hasThreeParts) return REMARK_START.test(text) ? 0 : text.search(UNKNOWN_PHRASE_END);
+  const [firstTwoThirds, middleThird = ''] = FIRST_TWO_THIRDS.exec(text) ?? [];
+  if (!firstTwoThirds || /\b(?:RWY|TWYS?|REMARK|RMK)\b/.test(firstTwoThirds)) {
+    return REMARK_START.test(text) ? 0 : text.search(UNKNOWN_PHRASE_END);
+  }
 
-  const surface = LEADING_SURFACE.exec(text.slice(lastThirdStart))?.[0] ?? '';
-  const surfaceEnd = lastThirdStart + surface.length;
-  if (surface === '' && REMARK_START.test(text.slice(surfaceEnd))) return surfaceEnd;
-  if (surface !== '' && isCompleteSurface(surface, text.slice(surfaceEnd))) return surfaceEnd;
-  return surfaceEnd + 1 + text.slice(surfaceEnd + 1).search(UNKNOWN_PHRASE_END);
+  const surface = LEADING_SURFACE.exec(text.slice(firstTwoThirds.length))?.[0] ?? '';
+  const surfaceEnd = firstTwoThirds.length + surface.length;
+  const followingText = text.slice(surfaceEnd);
+  const isComplete =
+    surface === ''
+      ? REMARK_START.test(followingText)
+      : isCompleteSurface(surface, followingText) && !mayIncludeNextWord(surface, followingText, middleThird);
+  return isComplete ? surfaceEnd : surfaceEnd + 1 + followingText.slice(1).search(UNKNOWN_PHRASE_END);
 }
 
 /** Reads item G from the start of `text`. */
