@@ -23,11 +23,9 @@ export function parseTriple<Value>(
 ): Triple<Value> {
   const parts = rawText.split('/').map((part) => part.trim());
   if (parts.length !== 3) return { rawText, isValid: false, values: [null, null, null] };
-  return {
-    rawText,
-    isValid: parts.every((part) => partPattern.test(part)),
-    values: parts.map((part) => (partPattern.test(part) ? parsePart(part) : null)),
-  };
+  const isValid = parts.every((part) => partPattern.test(part));
+  const values = parts.map((part) => (isValid || partPattern.test(part) ? parsePart(part) : null));
+  return { rawText, isValid, values };
 }
 
 /** Returns null for a placeholder such as 'NR' or 'XX'. */

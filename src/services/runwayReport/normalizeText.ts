@@ -3,6 +3,8 @@ const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u2060]/g;
 const CONTROL_CHARACTERS = /[^\s!-\uffff]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 const LINE_SEPARATORS = /[\r\f\v\u0085\u2028\u2029]/g;
+/** White space within a line, other than a single space. */
+const IRREGULAR_SPACES = /[^\S\n]{2,}|[^\S\n ]/g;
 
 /** A PDF page footer, and the NOTAM numbers of the page margin that follow it in copied text. */
 const PAGE_BREAK = /\sPAGE\s(?:OF\s\d{1,3}|\d{1,3}\sOF)\s\d{1,3}\b(?:\s[A-Z]\d{4}\/\d\d(?!\sNOTAM)){0,99}\s?/;
@@ -34,7 +36,7 @@ function normalizeCharacters(rawText: string): string {
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(DASHES, '-')
     .replace(LINE_SEPARATORS, '\n')
-    .replace(/[^\S\n]+/g, ' ')
+    .replace(IRREGULAR_SPACES, ' ')
     .replace(/ ?\n[\s>]*/g, '\n') // Also removes blank lines and e-mail quotation marks.
     .trim();
 }

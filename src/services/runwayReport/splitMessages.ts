@@ -13,6 +13,7 @@ interface MessageRange {
   family: Family;
   headerStart: number;
   bodyStart: number;
+  anchorStarts: number[];
   lastAnchorEnd: number;
   /** The last word of each anchor, which in a SNOWTAM is item C. */
   designators: Set<string>;
@@ -110,6 +111,7 @@ function findMessageRanges(text: string): MessageRange[] {
       isRedundantHeader(header, designator, currentRange, text) &&
       isContinuation(family, gap)
     ) {
+      currentRange.anchorStarts.push(anchor.index);
       currentRange.lastAnchorEnd = lastAnchorEnd;
       currentRange.designators.add(designator);
     } else if (header !== null) {
@@ -117,6 +119,7 @@ function findMessageRanges(text: string): MessageRange[] {
         family,
         headerStart: anchor.index - header.length,
         bodyStart: anchor.index,
+        anchorStarts: [anchor.index],
         lastAnchorEnd,
         designators: new Set([designator]),
       });
@@ -130,7 +133,7 @@ function findMessageRanges(text: string): MessageRange[] {
 export function splitMessages(text: string): { messages: Message[]; otherText: string[] } {
   const ranges = findMessageRanges(text);
   const passages = [text.slice(0, ranges[0]?.headerStart)];
-  const messages = ranges.map(({ family, headerStart, bodyStart, lastAnchorEnd }, index) => {
+  const messages = ranges.map(({ family, headerStart, bodyStart, anchorStarts, lastAnchorEnd }, index) => {
     const nextStart = ranges[index + 1]?.headerStart;
     const end = lastAnchorEnd + findMessageEnd(family, text.slice(lastAnchorEnd, nextStart));
     passages.push(text.slice(end, nextStart));
@@ -141,6 +144,7 @@ export function splitMessages(text: string): { messages: Message[]; otherText: s
       family,
       header: text.slice(headerStart, bodyStart),
       body: hasClosingParenthesis ? body.slice(0, -1).trim() : body,
+      lineStarts: anchorStarts.map((anchorStart) => anchorStart - bodyStart),
       rawText: text.slice(headerStart, end).trim(),
     };
   });

@@ -95,8 +95,7 @@ export function ReportList({ decode }: { decode: SavedDecode }): ReactElement {
         </View>
       )}
       <VirtualList
-        // A new query starts at the top of its matches.
-        key={aerodromeQuery}
+        scrollResetKey={aerodromeQuery}
         data={aerodromeQuery ? rows.filter(({ aerodrome }) => aerodrome?.includes(aerodromeQuery)) : rows}
         keyExtractor={({ key }) => key}
         renderItem={renderRow}

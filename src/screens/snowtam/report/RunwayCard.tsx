@@ -7,9 +7,10 @@ import { Card } from '../../../components/Card';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { BRAKING_ACTION_LABELS } from '../../../services/runwayReport/brakingAction';
 import { setRunwayDirection } from '../../../services/runwayReport/history/decodeHistorySlice';
-import type { RunwayReadout } from '../../../services/runwayReport/readout/describeRunways';
+import { describeRunway } from '../../../services/runwayReport/readout/describeRunway';
 import { formatFieldError } from '../../../services/runwayReport/readout/reportLabels';
-import type { RunwayReport } from '../../../services/runwayReport/runwayReportTypes';
+import { isNotice } from '../../../services/runwayReport/remarks/runwayNotices';
+import type { ReportedRunway, RunwayReport } from '../../../services/runwayReport/runwayReportTypes';
 import { useAppDispatch, useAppSelector } from '../../../services/store/hooks';
 import { Observation } from './Observation';
 import { RemarkRow } from './RemarkRow';
@@ -21,7 +22,7 @@ const CRITICAL_CODES = [0, 1] as const;
 
 interface RunwayCardProps {
   runwayKey: string;
-  runway: RunwayReadout;
+  runway: ReportedRunway;
   report: RunwayReport;
   /** In a briefing, the aerodrome's heading may have scrolled out of view. */
   showsAerodrome: boolean;
@@ -31,8 +32,11 @@ export function RunwayCard({ runwayKey, runway, report, showsAerodrome }: Runway
   const dispatch = useAppDispatch();
   const rowStyles = useRowStyles();
   const isReversed = useAppSelector((state) => state.decodeHistory.reversedRunwayKeys.includes(runwayKey));
-  const { designator, oppositeDesignator, notices, remarks, errors, width } = runway;
-  const sections = isReversed ? [...runway.sections].reverse() : runway.sections;
+  const { designator, errors } = runway;
+  const { sections: reportedSections, oppositeDesignator, width } = describeRunway(runway);
+  const sections = isReversed ? [...reportedSections].reverse() : reportedSections;
+  const notices = runway.remarks.filter(isNotice);
+  const remarks = runway.remarks.filter((remark) => !isNotice(remark));
   const criticalCode = CRITICAL_CODES.find((code) =>
     sections.some(({ conditionCode }) => conditionCode === code),
   );

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { DARK_THEME, RADIUS, SPACING, TOUCH_TARGET } from '../../../components/theme/tokens';
 import { Touchable } from '../../../components/Touchable';
-import { getSectionLabel, type RunwaySection } from '../../../services/runwayReport/readout/describeRunways';
+import { getSectionLabel, type RunwaySection } from '../../../services/runwayReport/readout/describeRunway';
 import { useRootNavigation } from '../../navigation/routes';
 import { getConditionCodeFill } from '../conditionCodeColors';
 

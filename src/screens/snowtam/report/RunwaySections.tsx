@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { SPACING } from '../../../components/theme/tokens';
 import { useLayout } from '../../../components/useLayout';
-import { getSectionLabel, type RunwaySection } from '../../../services/runwayReport/readout/describeRunways';
+import { getSectionLabel, type RunwaySection } from '../../../services/runwayReport/readout/describeRunway';
 import { CONDITION_CODE_COLORS } from '../conditionCodeColors';
 import { useRowStyles } from './useRowStyles';
 

@@ -1,6 +1,10 @@
-import { describeRunways, type RunwayReadout } from '../../../services/runwayReport/readout/describeRunways';
 import { findSupersededReports } from '../../../services/runwayReport/readout/findSupersededReports';
-import type { DecodeResult, Remark, RunwayReport } from '../../../services/runwayReport/runwayReportTypes';
+import type {
+  DecodeResult,
+  Remark,
+  ReportedRunway,
+  RunwayReport,
+} from '../../../services/runwayReport/runwayReportTypes';
 
 /** A virtualised list mounts whole rows, so long content is spread over several cards. */
 const MAX_REMARKS_PER_CARD = 25;
@@ -8,7 +12,7 @@ const TEXT_CHUNK = /[\s\S]{1,1500}(?:\n|$)|[\s\S]{1,1500}(?:\s|$)|[\s\S]{1,1500}
 
 type RowContent =
   | { kind: 'summary'; report: RunwayReport; isSuperseded: boolean; showsAerodrome: boolean }
-  | { kind: 'runway'; report: RunwayReport; runway: RunwayReadout; showsAerodrome: boolean }
+  | { kind: 'runway'; report: RunwayReport; runway: ReportedRunway; showsAerodrome: boolean }
   | { kind: 'remarks'; title: string; remarks: Remark[] }
   | { kind: 'text'; title: string; text: string };
 
@@ -48,7 +52,7 @@ export function createReportRows({ reports, otherText }: DecodeResult): ReportRo
           isSuperseded: supersededReports.has(report),
           showsAerodrome,
         },
-        ...describeRunways(report).map((runway): RowContent => ({
+        ...report.runways.map((runway): RowContent => ({
           kind: 'runway',
           report,
           runway,

@@ -38,6 +38,7 @@ function decodeRunway(designator: string, description: string, validity: Validit
   const conditionEnd = lastThirdStart + description.slice(lastThirdStart).search(CONDITION_END);
   const { codes, surface, thirds } = parseRunwayCondition(description.slice(0, conditionEnd));
   return {
+    format: 'ficon',
     designator,
     ...validity,
     thirds,

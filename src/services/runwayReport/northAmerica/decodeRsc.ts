@@ -40,6 +40,7 @@ function decodeRunway(line: string, referenceTime: number): RscRunway {
   const width = CLEARED_WIDTH.exec(sentences)?.[1];
 
   return {
+    format: 'rsc',
     designator,
     ...validity,
     thirds: isFullLength ? [] : thirds,

@@ -1,6 +1,7 @@
+import { isNotice } from '../remarks/runwayNotices';
 import { formatReportTime } from '../reportTime';
-import type { DecodeResult, RunwayReport, Validity } from '../runwayReportTypes';
-import { describeRunways, getSectionLabel, type RunwayReadout, type RunwaySection } from './describeRunways';
+import type { DecodeResult, ReportedRunway, RunwayReport, Validity } from '../runwayReportTypes';
+import { describeRunway, getSectionLabel, type RunwaySection } from './describeRunway';
 import { findSupersededReports } from './findSupersededReports';
 import { getFreshness } from './reportAge';
 import { formatAerodromes, formatFieldError, formatReportName } from './reportLabels';
@@ -26,18 +27,19 @@ function formatSection({ conditionCode, assessment, contaminants }: RunwaySectio
   return `${conditionCode === null ? assessment : `Code ${conditionCode} (${assessment})`}. ${surfaces.join('; ')}`;
 }
 
-function formatRunway(runway: RunwayReadout, nowMs: number): string {
-  const { designator, sections, notices, remarks, width } = runway;
+function formatRunway(runway: ReportedRunway, nowMs: number): string {
+  const { designator, remarks } = runway;
+  const { sections, width } = describeRunway(runway);
   return joinPresent(
     [
       `Runway ${designator}`,
       formatValidity(runway, nowMs),
-      ...notices.map(({ text }) => `! ${text}`),
+      ...remarks.filter(isNotice).map(({ text }) => `! ${text}`),
       ...sections.map(
         (section, index) => `${getSectionLabel(index, sections.length)}: ${formatSection(section)}`,
       ),
       width && `${width.label}: ${width.value}`,
-      ...remarks.map(({ text }) => `- ${text}`),
+      ...remarks.filter((remark) => !isNotice(remark)).map(({ text }) => `- ${text}`),
     ],
     '\n',
   );
@@ -57,7 +59,7 @@ function formatReport(report: RunwayReport, isSuperseded: boolean, nowMs: number
   return joinPresent(
     [
       joinPresent(heading, '\n'),
-      ...describeRunways(report).map((runway) => formatRunway(runway, nowMs)),
+      ...report.runways.map((runway) => formatRunway(runway, nowMs)),
       report.remarks.map(({ text }) => `- ${text}`).join('\n'),
       `Original message:\n${report.rawText}`,
     ],

@@ -46,7 +46,10 @@ const SENTENCE_SEPARATOR = /\.(?!\d)| \/ |\b(?:REMARKS?|RMK) ?[/:]/;
 function decodeSentence(rawText: string): Remark {
   return {
     kind: KIND_PATTERNS.find(([, pattern]) => pattern.test(rawText))?.[0] ?? 'freeText',
-    text: capitalizeText(expandFreeText(rewriteKnownPhrases(rawText))),
+    // Computed on access, because most remarks of a long briefing are never displayed.
+    get text(): string {
+      return capitalizeText(expandFreeText(rewriteKnownPhrases(rawText)));
+    },
     rawText,
   };
 }

@@ -35,6 +35,8 @@ export function attachNotices<Runway extends { designator: string; remarks: Rema
   runways: Runway[],
   remarks: Remark[],
 ): { runways: Runway[]; remarks: Remark[] } {
+  if (!remarks.some(isNotice)) return { runways, remarks };
+
   const noticesByRunway = new Map<string, Remark[]>(
     runways.map(({ designator }) => [getLowerDesignator(designator), []]),
   );

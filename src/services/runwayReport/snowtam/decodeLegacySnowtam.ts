@@ -59,6 +59,7 @@ function decodeRunway({ timeText, designator, items }: RunwayItems, referenceTim
   const observedAt = parseYearlessTime(timeText, referenceTime);
 
   return {
+    format: 'legacySnowtam',
     designator,
     ...createValidity(observedAt, VALIDITY_HOURS),
     widthMeters: centredWidth ? parseReportedNumber(centredWidth.text) : null,

@@ -3,16 +3,14 @@ import { decodeRemarks } from '../remarks/decodeRemarks';
 import { attachNotices } from '../remarks/runwayNotices';
 import { getNewestValidity } from '../reportTime';
 import type { FieldError, Message, SnowtamReport } from '../runwayReportTypes';
-import { parseRunwayLine, RUNWAY_LINE_PATTERN } from './runwayLine';
+import { parseRunwayLine } from './runwayLine';
 import { parseSnowtamHeader } from './snowtamHeader';
 
-const RUNWAY_LINE_START = new RegExp(RUNWAY_LINE_PATTERN, 'g');
 const LAST_WORD = /\s[A-Z]{4}\s$/;
 
 /** Decodes a SNOWTAM in the Global Reporting Format. */
-export function decodeSnowtam({ header, body, rawText }: Message, now: number): SnowtamReport {
+export function decodeSnowtam({ header, body, lineStarts, rawText }: Message, now: number): SnowtamReport {
   const { referenceTime, errors, ...identity } = parseSnowtamHeader(header, now);
-  const lineStarts = [...new Set([0, ...Array.from(body.matchAll(RUNWAY_LINE_START), ({ index }) => index)])];
   const lines = lineStarts
     .map((start, index) => body.slice(start, lineStarts[index + 1]))
     .map((line) => line.replace(LAST_WORD, (word) => (word.trim() === identity.aerodrome ? '' : word))) // Item A may repeat.

@@ -87,7 +87,8 @@ export function parseRunwayLine(
       : { rawText: widthText, isValid: /^(?:NR|(?:[1-9]\d|100)\s?M?)$/.test(widthText) };
   const observedAt = parseYearlessTime(timeText, referenceTime);
 
-  const runway = {
+  const runway: SnowtamRunway = {
+    format: 'snowtam',
     designator,
     ...createValidity(observedAt, VALIDITY_HOURS),
     widthMeters: width?.isValid ? parseReportedNumber(width.rawText) : null,
