@@ -47,20 +47,32 @@ describe('the text box', () => {
     expect(screen.getByRole('button', { name: 'Decode' })).toBeDisabled();
   });
 
+  it('is emptied by Clear', async () => {
+    await openTab();
+    await enterText('Report text', 'ENGM 0109');
+    await pressControl('button', 'Clear');
+
+    expect(screen.getByLabelText('Report text')).toHaveDisplayValue('');
+  });
+
   it('restores cleared text on Undo', async () => {
     await openTab();
     await enterText('Report text', 'ENGM 0109');
     await pressControl('button', 'Clear');
-    expect(screen.getByLabelText('Report text')).toHaveDisplayValue('');
-
     await pressControl('button', 'Undo');
+
     expect(screen.getByLabelText('Report text')).toHaveDisplayValue('ENGM 0109');
   });
 
-  it('keeps text without a report and says why nothing opened', async () => {
+  it('shows an error for text without a report', async () => {
     await pasteAndDecode('TWY K CLSD');
 
     expect(screen.getByText('No runway report recognised')).toBeOnTheScreen();
+  });
+
+  it('keeps text without a report', async () => {
+    await pasteAndDecode('TWY K CLSD');
+
     expect(screen.getByLabelText('Report text')).toHaveDisplayValue('TWY K CLSD');
   });
 
@@ -174,9 +186,9 @@ describe('a long briefing', () => {
     expect(screen.getAllByRole('heading', { name: /^Runway/ }).length).toBeLessThan(5);
   });
 
-  it('is filtered by aerodrome', async () => {
+  it.each(['btv', 'KBTV'])('is filtered by the aerodrome %s', async (query) => {
     await pasteAndDecode(briefing);
-    await enterText('Find an aerodrome', 'btv');
+    await enterText('Find an aerodrome', query);
 
     expect(listCodes()).toBe('533');
   });
@@ -234,7 +246,7 @@ describe('the history', () => {
     expect(listHistory().length).toBeLessThan(20);
   });
 
-  it('offers another try when the storage fails', async () => {
+  it('loads on retry after a storage failure', async () => {
     const services = await renderApp({ records });
     jest.spyOn(services.storage, 'getAllKeys').mockRejectedValueOnce(new Error('Simulated read failure'));
     await pressControl('tab', 'SNOWTAM');

@@ -15,7 +15,7 @@ import { getDecodeResult } from '../../../services/runwayReport/history/getDecod
 import type { SavedDecode } from '../../../services/runwayReport/history/savedDecode';
 import { useRootNavigation } from '../../navigation/routes';
 import { RemarkRow } from './RemarkRow';
-import { createReportRows, type ReportRow } from './reportRows';
+import { createReportRows, filterRowsByAerodrome, type ReportRow } from './reportRows';
 import { ReportSummary } from './ReportSummary';
 import { RunwayCard } from './RunwayCard';
 
@@ -96,7 +96,7 @@ export function ReportList({ decode }: { decode: SavedDecode }): ReactElement {
       )}
       <VirtualList
         scrollResetKey={aerodromeQuery}
-        data={aerodromeQuery ? rows.filter(({ aerodrome }) => aerodrome?.includes(aerodromeQuery)) : rows}
+        data={aerodromeQuery ? filterRowsByAerodrome(rows, aerodromeQuery) : rows}
         keyExtractor={({ key }) => key}
         renderItem={renderRow}
         initialNumToRender={3}

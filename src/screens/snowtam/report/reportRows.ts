@@ -67,3 +67,10 @@ export function createReportRows({ reports, otherText }: DecodeResult): ReportRo
   addRows(createTextRows('Not decoded', otherText.join('\n\n')), null);
   return rows;
 }
+
+/** A domestic FICON omits the first letter of the location indicator, so the query KBTV also matches BTV. */
+export function filterRowsByAerodrome(rows: ReportRow[], query: string): ReportRow[] {
+  return rows.filter(
+    ({ aerodrome }) => aerodrome?.includes(query) || aerodrome === query.replace(/^[KP]/, ''),
+  );
+}
