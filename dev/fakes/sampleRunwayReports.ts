@@ -1,10 +1,7 @@
 import { MINUTE_MS } from '../../src/services/clock/Clock';
 import { decodeRunwayReports } from '../../src/services/runwayReport/decodeRunwayReports';
-import {
-  SAVED_DECODES,
-  summarizeReports,
-  type SavedDecode,
-} from '../../src/services/runwayReport/history/savedDecode';
+import { SAVED_DECODES, type SavedDecode } from '../../src/services/runwayReport/history/savedDecode';
+import { summarizeReports } from '../../src/services/runwayReport/history/summarizeReports';
 import { SAMPLE_NOW_MS } from './sampleRecords';
 
 /** Invented messages, dated relative to `SAMPLE_NOW_MS`. */

@@ -13,11 +13,6 @@ export interface CheckResult {
   wrongValueCount?: number;
 }
 
-export interface CorpusCheck {
-  fileName: string;
-  verifyFile: (filePath: string) => CheckResult[];
-}
-
 /** Reads a file with one JSON object per line, each with a message in `raw`. */
 export function readRecords<CorpusRecord extends { raw: string }>(filePath: string): CorpusRecord[] {
   const lines = readFileSync(filePath, 'utf8').split('\n');

@@ -1,18 +1,18 @@
 import { join } from 'node:path';
 import { CommandError, runCommand } from '../runCommand';
-import { type CheckResult, type CorpusCheck, getDecodedPercent, meetsTarget } from './corpusCheck';
+import { type CheckResult, getDecodedPercent, meetsTarget } from './corpusCheck';
 import { verifyMetars } from './verifyMetars';
 import { verifyBulletins, verifyFicons, verifyLegacySnowtams, verifyRscs } from './verifyOtherFormats';
 import { verifySnowtams } from './verifySnowtams';
 
-const CORPUS_CHECKS: CorpusCheck[] = [
-  { fileName: 'snowtam.jsonl', verifyFile: verifySnowtams },
-  { fileName: 'snowtam-bulletins.jsonl', verifyFile: verifyBulletins },
-  { fileName: 'snowtam-legacy.jsonl', verifyFile: verifyLegacySnowtams },
-  { fileName: 'ficon.jsonl', verifyFile: verifyFicons },
-  { fileName: 'rsc.jsonl', verifyFile: verifyRscs },
-  { fileName: 'metar.jsonl', verifyFile: verifyMetars },
-];
+const CHECKS_BY_FILE_NAME = {
+  'snowtam.jsonl': verifySnowtams,
+  'snowtam-bulletins.jsonl': verifyBulletins,
+  'snowtam-legacy.jsonl': verifyLegacySnowtams,
+  'ficon.jsonl': verifyFicons,
+  'rsc.jsonl': verifyRscs,
+  'metar.jsonl': verifyMetars,
+};
 
 const MAX_PRINTED_FAILURES = 5;
 
@@ -31,7 +31,7 @@ function printResult(fileName: string, result: CheckResult): void {
 
 void runCommand({ script: 'reports:verify', positionals: ['directory'] }, ({ directory }) => {
   let missedTargetCount = 0;
-  for (const { fileName, verifyFile } of CORPUS_CHECKS) {
+  for (const [fileName, verifyFile] of Object.entries(CHECKS_BY_FILE_NAME)) {
     for (const result of verifyFile(join(directory, fileName))) {
       printResult(fileName, result);
       if (!meetsTarget(result)) missedTargetCount++;

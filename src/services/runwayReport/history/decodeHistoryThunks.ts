@@ -10,7 +10,8 @@ import {
   upsertDecode,
 } from './decodeHistorySlice';
 import { getDecodeResult } from './getDecodeResult';
-import { SAVED_DECODES, summarizeReports, type SavedDecode } from './savedDecode';
+import { SAVED_DECODES, type SavedDecode } from './savedDecode';
+import { summarizeReports } from './summarizeReports';
 
 export function loadDecodeHistory(): AppThunk<Promise<void>> {
   return loadCollectionOnce(SAVED_DECODES, {

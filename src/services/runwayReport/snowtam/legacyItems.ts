@@ -76,7 +76,7 @@ function describeValue(letter: string, text: string, referenceTime: number): str
   return expandFreeText(text);
 }
 
-/** Describes an item that has no place in the runway thirds. */
+/** Describes an item that has no value per runway third. */
 export function describeLegacyItem(letter: string, text: string, referenceTime: number): Remark {
   const { label, kind } = REMARK_ITEMS[letter] ?? { label: `Item ${letter}`, kind: 'freeText' };
   return {

@@ -1,5 +1,5 @@
 import { decodeRunwayReports } from '../decodeRunwayReports';
-import { summarizeReports } from './savedDecode';
+import { summarizeReports } from './summarizeReports';
 
 const createLine = (codes: string) => `01090455 01L ${codes} 100/100/100 NR/NR/NR ICE/ICE/ICE`;
 const summarizeText = (text: string) =>
@@ -18,6 +18,12 @@ describe('summarizeReports', () => {
     const unusedRunway = '01090455 01R 0/0/0 NR/NR/NR NR/NR/NR NR/NR/NR RWY 01R NOT IN USE.';
 
     expect(summarizeText(`ENGM ${createLine('3/3/3')} ${unusedRunway}`).lowestCode).toBe(3);
+  });
+
+  it('ignores the codes of a superseded report', () => {
+    const earlierLine = createLine('1/1/1').replace('0455', '0300');
+
+    expect(summarizeText(`ENGM ${createLine('3/3/3')} ENGM ${earlierLine}`).lowestCode).toBe(3);
   });
 
   it('names the first three aerodromes and counts the rest', () => {
