@@ -25,6 +25,7 @@ describe('decodeRemarks', () => {
     ['ALL TWYS DOWNGRADED', 'freeText', 'All taxiways downgraded'],
     ['ILS RWY 09 U/S', 'caution', 'ILS runway 09 unserviceable'],
     ['RWY 09 EXIT B3 CLSD', 'caution', 'Runway 09 exit B3 closed'],
+    ['ICE NEAR SÄLEN HANGAR', 'freeText', 'Ice near sälen hangar'],
     ['FROSEN RUTS BTN THR AND TWY C', 'freeText', 'Frosen ruts between threshold and taxiway C'],
   ])('converts %j to plain English', (rawText, kind, text) => {
     expect(decodeRemarks(rawText)).toMatchObject([{ kind, text }]);

@@ -4,8 +4,10 @@ import { ABBREVIATIONS, ACRONYMS, PROPER_NOUNS, SHORT_WORDS } from './abbreviati
 const NAMED_TIME = new RegExp(String.raw`\b(${MONTH_PATTERN}) (\d\d) (\d\d)(\d\d)\b`, 'g');
 
 /** The name of a taxiway, such as `BA` or `SN`, is not an abbreviation. */
-const TAXIWAY_NAMES_OR_WORD =
-  /\b(TWYS?|TAXIWAYS?)( (?!AT|IN|IS|NO|O[FNR]|TO)[A-Z]{1,2}\d{0,2}(?:(?:, ?|\/)[A-Z]{1,2}\d{0,2}\b){0,60})\b|\b[A-Z]+\b/g;
+const TAXIWAY_NAMES_PATTERN = String.raw`\b(TWYS?|TAXIWAYS?)( (?!AT|IN|IS|NO|O[FNR]|TO)[A-Z]{1,2}\d{0,2}(?:(?:, ?|/)[A-Z]{1,2}\d{0,2}\b){0,60})\b`;
+/** `\b` also matches beside an accented letter, which would make `LEN` in `SÄLEN` a word. */
+const WORD_PATTERN = String.raw`(?:\b[A-Z]+)?[\u00c0-\u017f][A-Z\u00c0-\u017f]*|\b[A-Z]+\b`;
+const TAXIWAY_NAMES_OR_WORD = new RegExp(`${TAXIWAY_NAMES_PATTERN}|${WORD_PATTERN}`, 'g');
 
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
