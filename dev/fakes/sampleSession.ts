@@ -1,11 +1,12 @@
 import { HOUR_MS, MINUTE_MS } from '../../src/services/clock/Clock';
 import { EMPTY_CONDITIONS_INPUT } from '../../src/services/conditions/conditionsInput';
 import { loadBundledDataset } from '../../src/services/dataset/loadBundledDataset';
-import type { Authority } from '../../src/services/dataset/vocabulary';
+import type { Authority, Intensity, Weather } from '../../src/services/dataset/vocabulary';
 import type { HoldoverQuery } from '../../src/services/holdover/holdoverTypes';
 import { lookupHoldover } from '../../src/services/holdover/lookupHoldover';
 import { createSession } from '../../src/services/timer/createSession';
 import type { Session } from '../../src/services/timer/session';
+import { previewWeatherChange } from '../../src/services/timer/weatherChange';
 import { createFrozenClock } from './createFakeClock';
 import { SAMPLE_NOW_MS } from './sampleRecords';
 
@@ -55,6 +56,25 @@ export function createSampleSession(options: SampleSessionOptions = {}): Session
     },
     createFrozenClock(startAt),
   );
+}
+
+/** Returns `session` with a weather change that is entered 10 minutes after the start. */
+export function addSampleChange(
+  session: Session,
+  weather: Weather,
+  intensity: Intensity | null,
+  temperatureC = -3,
+): Session {
+  const preview = previewWeatherChange(loadBundledDataset(session.authority), session, {
+    ...session.initialLookup.input,
+    weather,
+    temperatureC,
+    intensitySource: intensity && { kind: 'chosen', intensity },
+  });
+  if (preview.kind === 'incomplete') throw new Error(`weather ${weather} requires ${preview.missingInput}`);
+
+  const change = { ...preview.lookup, enteredAt: session.startAt + 10 * MINUTE_MS };
+  return { ...session, weatherChanges: [...session.weatherChanges, change] };
 }
 
 /** Returns `entryCount` stopped sessions by storage key, newest first. Every third one ran past its expiry. */

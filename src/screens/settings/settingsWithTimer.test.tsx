@@ -3,11 +3,11 @@ import { StyleSheet, useColorScheme } from 'react-native';
 
 import { createSampleRecords } from '../../../dev/fakes/sampleRecords';
 import { renderApp, restartApp } from '../../../test/renderApp';
+import { listPendingAlerts } from '../../../test/serviceOutputs';
 import { openSettingsPage } from '../../../test/settingsActions';
 import { advanceMinutes, getTimerRing, renderRunningTimer } from '../../../test/timerActions';
 import { enterText, pressControl } from '../../../test/userActions';
 import { DARK_THEME, LIGHT_THEME } from '../../components/theme/tokens';
-import { formatClockTime } from '../../services/clock/formatTime';
 
 async function stopTimer() {
   await pressControl('tab', 'Timer');
@@ -71,18 +71,14 @@ describe('theme', () => {
 
 describe('alerts of a running timer', () => {
   it('move with the lead times', async () => {
-    const { alerts } = await renderRunningTimer();
+    const services = await renderRunningTimer();
     await openSettingsPage('Operator rules');
     await pressControl('button', /^Warning lead times/);
     await enterText('Initial warning', '10');
     await enterText('Last warning', '3');
     await pressControl('button', 'Save');
 
-    expect(alerts.pendingAlerts.map(({ fireAt }) => formatClockTime(fireAt)).sort()).toEqual([
-      '05:57',
-      '06:04',
-      '06:07',
-    ]);
+    expect(listPendingAlerts(services)).toEqual(['initial 05:57', 'last 06:04', 'expiry 06:07']);
   });
 
   it('follow the sound and vibration of each level', async () => {

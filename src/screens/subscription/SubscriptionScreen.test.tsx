@@ -84,7 +84,7 @@ describe('gate', () => {
     expectTimeShown();
   });
 
-  it('disables both buttons until a slow store answers', async () => {
+  it('disables both buttons until a slow store responds', async () => {
     const services = await openGate();
     services.switches.store = 'slow';
     await pressControl('button', BUY_LABEL);
@@ -160,7 +160,7 @@ describe('gate', () => {
 });
 
 describe('stored entitlement', () => {
-  it.each(['online', 'offline'] as const)('outlasts a restart while %s', async (network) => {
+  it.each(['online', 'offline'] as const)('persists across a restart while %s', async (network) => {
     const services = await openGate();
     await pressControl('button', BUY_LABEL);
     services.switches.network = network;

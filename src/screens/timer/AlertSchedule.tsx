@@ -25,7 +25,7 @@ function formatUpcomingTimes(session: Session, settings: Settings, clock: Clock)
   return `${times.length > 0 ? `${times.join(', ')} and ` : ''}${lastTime} ${isUtc ? 'UTC' : 'local'}`;
 }
 
-/** Lists the alerts that will fire. `AlertProblemBanner` takes its place when they will not. */
+/** Lists the alerts that will fire. `AlertProblemBanner` replaces it when they will not. */
 export function AlertSchedule({ session }: { session: Session }): ReactElement | null {
   const { clock } = useServices();
   const status = useAppSelector((state) => state.alerts.status);

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ActionDock } from '../../components/ActionDock';
 import { Panes } from '../../components/Panes';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SPACING } from '../../components/theme/tokens';
 import { useLayout } from '../../components/useLayout';
 import type { Session } from '../../services/timer/session';
-import { ActionDock } from '../../components/ActionDock';
 import { SessionDetails } from './SessionDetails';
 import { SessionGuidance } from './SessionGuidance';
 import { SessionNotices } from './SessionNotices';

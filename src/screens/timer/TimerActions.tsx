@@ -14,7 +14,7 @@ import { ButtonRow } from './ButtonRow';
 import { useReportActions } from './report/useReportActions';
 import { useOpenWeatherChange } from './weatherChange/useOpenWeatherChange';
 
-const QUESTIONS = {
+const CONFIRMATION_TEXTS = {
   stop: {
     title: 'Stop the timer?',
     message: 'Its alerts are cancelled, and it cannot be resumed. It stays on screen for your report.',
@@ -53,11 +53,11 @@ export function SecondaryTimerActions({ session }: { session: Session }): ReactE
   const dispatch = useAppDispatch();
   const { clock } = useServices();
   const { emailReport } = useReportActions(session);
-  const [question, setQuestion] = useState<keyof typeof QUESTIONS | null>(null);
+  const [unconfirmedAction, setUnconfirmedAction] = useState<keyof typeof CONFIRMATION_TEXTS | null>(null);
 
-  function confirmQuestion(): void {
-    setQuestion(null);
-    dispatch(question === 'stop' ? stopSession(clock.getNowMs()) : resetSession(clock.getNowMs()));
+  function confirmAction(): void {
+    setUnconfirmedAction(null);
+    dispatch(unconfirmedAction === 'stop' ? stopSession(clock.getNowMs()) : resetSession(clock.getNowMs()));
   }
 
   return (
@@ -65,15 +65,20 @@ export function SecondaryTimerActions({ session }: { session: Session }): ReactE
       <ButtonRow>
         <Button variant="secondary" icon="email-outline" label="E-mail ops" onPress={emailReport} />
         {session.stoppedAt === null && (
-          <Button variant="secondary" icon="stop" label="Stop" onPress={() => setQuestion('stop')} />
+          <Button variant="secondary" icon="stop" label="Stop" onPress={() => setUnconfirmedAction('stop')} />
         )}
-        <Button variant="secondary" icon="restore" label="Reset" onPress={() => setQuestion('reset')} />
+        <Button
+          variant="secondary"
+          icon="restore"
+          label="Reset"
+          onPress={() => setUnconfirmedAction('reset')}
+        />
       </ButtonRow>
-      {question && (
+      {unconfirmedAction && (
         <ConfirmDialog
-          {...QUESTIONS[question]}
-          onConfirm={confirmQuestion}
-          onCancel={() => setQuestion(null)}
+          {...CONFIRMATION_TEXTS[unconfirmedAction]}
+          onConfirm={confirmAction}
+          onCancel={() => setUnconfirmedAction(null)}
         />
       )}
     </>

@@ -7,14 +7,9 @@ import { RADIUS, SPACING, TYPOGRAPHY } from '../../components/theme/tokens';
 import { useTheme } from '../../components/theme/useTheme';
 import { formatAge } from '../../services/clock/formatTime';
 import { useAppSelector } from '../../services/store/hooks';
-import {
-  describeTimer,
-  formatCountdown,
-  formatCountdownCaption,
-  getRemainingMs,
-} from '../../services/timer/formatCountdown';
+import { describeTimer, formatCountdown, formatCountdownCaption } from '../../services/timer/formatCountdown';
 import type { Session } from '../../services/timer/session';
-import { getEndTimes } from '../../services/timer/sessionTimes';
+import { getEndTimes, getRemainingMs } from '../../services/timer/sessionTimes';
 import { getLevelLabel, hasProtectionEnded, type TimerLevel } from '../../services/timer/timerLevel';
 import { useClockValue } from '../shared/useClockValue';
 import { getLevelFill, LEVEL_ICONS } from './levelAppearance';

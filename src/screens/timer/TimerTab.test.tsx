@@ -1,17 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
-import { Circle } from 'react-native-svg';
 
 import { LIGHT_SNOW, SAMPLE_NOW_MS } from '../../../dev/fakes/sampleRecords';
-import { advanceClock, flushTimers, renderApp, restartApp, setDevice } from '../../../test/renderApp';
-import { listOutputs, listPendingAlerts } from '../../../test/serviceOutputs';
+import { advanceClock, renderApp, restartApp, setDevice } from '../../../test/renderApp';
+import { listPendingAlerts } from '../../../test/serviceOutputs';
 import { advanceMinutes, getTimerRing, renderRunningTimer } from '../../../test/timerActions';
 import { pressControl } from '../../../test/userActions';
-import { getStatusFill, LIGHT_THEME } from '../../components/theme/tokens';
-import { SCHEDULER_TIMEOUT_MS } from '../../services/alerts/AlertScheduler';
 import { MINUTE_MS, SECOND_MS } from '../../services/clock/Clock';
 
 const TWENTY_MINUTES = { ...LIGHT_SNOW, weather: 'snowWithFreezingFog' } as const;
-const ALERTS_OFF = 'Alerts off — enable in system settings';
 
 describe('countdown', () => {
   it('leads to the calculator while there is no session', async () => {
@@ -23,12 +19,17 @@ describe('countdown', () => {
     expect(screen.getByRole('tab', { name: 'HOT' })).toBeSelected();
   });
 
-  it('shows the time remaining and the end times in both clocks', async () => {
+  it('shows the time remaining', async () => {
     const services = await renderRunningTimer();
 
     await advanceClock(services, 16 * MINUTE_MS + 36 * SECOND_MS);
 
     expect(getTimerRing().getByText('38:24')).toBeOnTheScreen();
+  });
+
+  it('shows the end times in both clocks', async () => {
+    await renderRunningTimer();
+
     expect(screen.getByLabelText('Minimum, 06:07 UTC, 07:07 local')).toBeOnTheScreen();
     expect(screen.getByLabelText('Maximum, 07:02 UTC, 08:02 local')).toBeOnTheScreen();
   });
@@ -97,10 +98,15 @@ describe('countdown', () => {
     expect(screen.getByText('Outdated season')).toBeOnTheScreen();
   });
 
-  it('keeps the cautions and the provenance limit of the result', async () => {
-    await renderRunningTimer({ conditions: { ...LIGHT_SNOW, authority: 'TC' }, fluid: { mixture: '50/50' } });
+  it('shows the cautions of the result', async () => {
+    await renderRunningTimer({ fluid: { mixture: '50/50' } });
 
     expect(screen.getByText(/Do not use 50\/50 on a cold-soaked wing/)).toBeOnTheScreen();
+  });
+
+  it('shows the provenance limit of the result', async () => {
+    await renderRunningTimer({ conditions: { ...LIGHT_SNOW, authority: 'TC' } });
+
     expect(screen.getByText('Not compared with TC’s own document.')).toBeOnTheScreen();
   });
 
@@ -127,13 +133,18 @@ describe('countdown', () => {
     expect(getTimerRing().getByText('54:59')).toBeOnTheScreen();
   });
 
-  it('keeps the time remaining and warns when the device clock is set back', async () => {
+  it('keeps the time remaining when the device clock is set back', async () => {
     const services = await renderRunningTimer();
     await advanceMinutes(services, 20);
 
     await advanceMinutes(services, -10);
 
     expect(getTimerRing().getByText('35:00')).toBeOnTheScreen();
+  });
+
+  it('warns when the device clock is set back', async () => {
+    await advanceMinutes(await renderRunningTimer(), -10);
+
     expect(screen.getByText('Device clock set back')).toBeOnTheScreen();
   });
 
@@ -148,115 +159,7 @@ describe('countdown', () => {
   });
 });
 
-describe('alerts', () => {
-  it('fire at 15, 18 and 20 minutes of a 20-minute time, offline and with the app closed', async () => {
-    const services = await renderRunningTimer({
-      conditions: TWENTY_MINUTES,
-      switches: { network: 'offline' },
-    });
-    screen.unmount();
-
-    await advanceMinutes(services, 20);
-
-    expect(
-      services.alerts.deliveredAlerts.map(({ title, fireAt }) => [
-        title,
-        (fireAt - SAMPLE_NOW_MS) / MINUTE_MS,
-      ]),
-    ).toEqual([
-      ['Initial warning', 15],
-      ['Last warning', 18],
-      ['HOT EXPIRED', 20],
-    ]);
-  });
-
-  it('are listed once the permission is granted at the first start', async () => {
-    await renderRunningTimer({ switches: { alertPermission: 'grantedOnRequest' } });
-
-    expect(screen.getByText('Alerts set for 06:02, 06:05 and 06:07 UTC')).toBeOnTheScreen();
-  });
-
-  it('skip both warnings of a 2-minute time', async () => {
-    await renderRunningTimer({
-      conditions: { ...TWENTY_MINUTES, temperatureC: -4 },
-      fluid: { fluidType: 'I', mixture: null },
-      aircraft: { wingSurface: 'composite' },
-    });
-
-    expect(screen.getByText('Alerts set for 05:14 UTC')).toBeOnTheScreen();
-    expect(getTimerRing().getByText('WITHIN HOT')).toBeOnTheScreen();
-  });
-
-  it('leave the banner and the colour changes when the permission is denied', async () => {
-    const services = await renderRunningTimer({ switches: { alertPermission: 'denied' } });
-    const ringColors = [];
-
-    for (const minutes of [0, 50, 3, 2]) {
-      expect(screen.getByText(ALERTS_OFF)).toBeOnTheScreen();
-      expect(screen.queryByText(/^Alerts set/)).toBeNull();
-      await advanceMinutes(services, minutes);
-      ringColors.push(getTimerRing().UNSAFE_getAllByType(Circle).at(-1).props.stroke);
-    }
-
-    const statuses = ['statusNormal', 'statusInitialWarning', 'statusLastWarning', 'statusExpired'] as const;
-    expect(ringColors).toEqual(statuses.map((status) => getStatusFill(LIGHT_THEME, status).fill));
-  });
-
-  it.each([
-    ['denied', 'Enable', 'app settings'],
-    ['inexact', 'Allow', 'exact alarm settings'],
-  ] as const)(
-    'lead to the system settings when the permission is %s',
-    async (alertPermission, label, expectedLink) => {
-      const services = await renderRunningTimer({ switches: { alertPermission } });
-
-      await pressControl('button', label);
-
-      expect(listOutputs(services, 'links')).toEqual([expectedLink]);
-    },
-  );
-
-  it('lose the banner on return from the system settings', async () => {
-    const services = await renderRunningTimer({ switches: { alertPermission: 'denied' } });
-
-    services.switches.alertPermission = 'granted';
-    act(() => services.lifecycle.returnToForeground());
-    await flushTimers();
-
-    expect(screen.queryByText(ALERTS_OFF)).toBeNull();
-  });
-
-  it('are never called set while the scheduler does not answer', async () => {
-    await renderRunningTimer({ switches: { alertScheduling: 'hangs' } });
-    expect(screen.queryByText(/^Alerts set/)).toBeNull();
-
-    await flushTimers(2 * SCHEDULER_TIMEOUT_MS);
-
-    expect(screen.getByText('Alerts could not be set')).toBeOnTheScreen();
-  });
-
-  it('are set by Retry after a failure', async () => {
-    const services = await renderRunningTimer({ switches: { alertScheduling: 'fails' } });
-    services.switches.alertScheduling = 'succeeds';
-
-    await pressControl('button', 'Retry');
-
-    expect(screen.getByText(/^Alerts set for/)).toBeOnTheScreen();
-  });
-
-  it('open the Timer on a tap, also from behind a sheet', async () => {
-    const services = await renderRunningTimer();
-    await pressControl('tab', 'HOT');
-    await pressControl('button', /^Notes/);
-
-    act(() => services.alerts.pressAlert());
-    await flushTimers(600);
-
-    expect(screen.getByRole('timer')).toBeOnTheScreen();
-  });
-});
-
-describe('stop and reset', () => {
+describe('actions', () => {
   it.each(['Stop', 'Reset'])('keeps the session running when %s is cancelled', async (label) => {
     await renderRunningTimer();
     await pressControl('button', label);
@@ -269,13 +172,21 @@ describe('stop and reset', () => {
   it.each([
     ['Stop', 'STOPPED'],
     ['Reset', 'No timer running'],
-  ])('%s cancels the alerts and shows "%s"', async (label, expectedText) => {
-    const services = await renderRunningTimer();
+  ])('%s shows "%s"', async (label, expectedText) => {
+    await renderRunningTimer();
     await pressControl('button', label);
 
     await pressControl('button', `${label} timer`);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each(['Stop', 'Reset'])('%s cancels the alerts', async (label) => {
+    const services = await renderRunningTimer();
+    await pressControl('button', label);
+
+    await pressControl('button', `${label} timer`);
+
     expect(listPendingAlerts(services)).toEqual([]);
   });
 

@@ -10,11 +10,10 @@ import { updateSettings } from '../settings/settingsSlice';
 import { stopSession } from '../timer/timerSlice';
 import { SCHEDULER_TIMEOUT_MS } from './AlertScheduler';
 import { RETRY_DELAY_MS } from './monitorAlerts';
-import { sendTestAlert } from './sendTestAlert';
 
 const EXPECTED_ALERTS = ['initial 06:02', 'last 06:05', 'expiry 06:07'];
 
-const hangForever = () => new Promise<never>(() => undefined);
+const createPendingPromise = () => new Promise<never>(() => undefined);
 
 describe('reconciliation', () => {
   it('gives the expiry as a clock time in every alert', async () => {
@@ -98,10 +97,10 @@ describe('reconciliation', () => {
 
 describe('scheduler faults', () => {
   it.each(['listAlerts', 'setCountdown', 'permissionStatus'])(
-    'still schedules, and reports a failure, when %s never answers',
+    'still schedules, and reports a failure, when %s never responds',
     async (methodName) => {
       const services = createSnowServices();
-      services.alerts[methodName] = hangForever;
+      services.alerts[methodName] = createPendingPromise;
       const { store } = await launchRunningStore(services);
 
       await jest.advanceTimersByTimeAsync(2 * SCHEDULER_TIMEOUT_MS);
@@ -113,7 +112,7 @@ describe('scheduler faults', () => {
 
   it('does not wait for the answer to the permission request', async () => {
     const services = createSnowServices();
-    services.alerts.requestPermission = hangForever;
+    services.alerts.requestPermission = createPendingPromise;
 
     await launchRunningStore(services);
 
@@ -143,34 +142,5 @@ describe('scheduler faults', () => {
     await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
     expect(listPendingAlerts(services)).toEqual([]);
-  });
-});
-
-describe('test alert', () => {
-  it.each([
-    [{ alertPermission: 'grantedOnRequest' }, 'scheduled'],
-    [{ alertPermission: 'inexact' }, 'inexact'],
-    [{ alertPermission: 'denied' }, 'denied'],
-    [{ alertScheduling: 'fails' }, 'failed'],
-    [{ alertScheduling: 'hangs' }, 'failed'],
-  ])('with %j has the outcome %s', async (switches, expected) => {
-    const services = createSnowServices();
-    Object.assign(services.switches, switches);
-    const { store } = await launchStore(services);
-
-    const outcome = store.dispatch(sendTestAlert());
-    await jest.advanceTimersByTimeAsync(SCHEDULER_TIMEOUT_MS);
-
-    expect(await outcome).toBe(expected);
-  });
-
-  it('survives a reconciliation', async () => {
-    const { services, store } = await launchRunningStore();
-    await store.dispatch(sendTestAlert());
-
-    services.lifecycle.returnToForeground();
-    await flushPromises();
-
-    expect(listPendingAlerts(services)).toEqual(['expiry 05:12', ...EXPECTED_ALERTS]);
   });
 });

@@ -37,14 +37,14 @@ export async function reconcileAlerts(
   let hasFailed = false;
 
   async function runStep<Value>(step: () => Promise<Value>): Promise<Value | null> {
-    let isAbandoned = false;
+    let hasTimedOut = false;
     try {
       const response = step().finally(() => {
-        if (isAbandoned) onLateResponse();
+        if (hasTimedOut) onLateResponse();
       });
       return await applyTimeout(response, SCHEDULER_TIMEOUT_MS);
     } catch {
-      isAbandoned = true;
+      hasTimedOut = true;
       hasFailed = true;
       return null;
     }

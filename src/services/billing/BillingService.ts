@@ -22,7 +22,7 @@ export type PurchaseOutcome =
   | { kind: 'cancelled' }
   | { kind: 'refused' };
 
-/** Every method rejects when the store is unreachable. A null entitlement is the store's definite answer. */
+/** Every method rejects when the store is unreachable. A null entitlement is the store's definite response. */
 export interface BillingService {
   getProduct(season: string): Promise<Product>;
   purchase(productId: string): Promise<PurchaseOutcome>;

@@ -14,11 +14,11 @@ interface BillingState {
   request: StoreRequest | null;
   /** The outcome of the user's last request. */
   outcome: StoreOutcome | null;
-  /** The only refresh whose answer still applies. A later refresh or answer supersedes it. */
+  /** The only refresh whose response still applies. A later refresh or response supersedes it. */
   refreshId: string | null;
 }
 
-interface StoreAnswer {
+interface StoreResponse {
   season: string;
   /** null: the store lists no purchase of `season`. */
   entitlement: Entitlement | null;
@@ -33,7 +33,7 @@ export const billingSlice = createSlice({
     setEntitlement(state, { payload }: PayloadAction<Entitlement | null>) {
       state.entitlement = payload;
     },
-    applyStoreAnswer(state, { payload: { season, entitlement } }: PayloadAction<StoreAnswer>) {
+    applyStoreResponse(state, { payload: { season, entitlement } }: PayloadAction<StoreResponse>) {
       state.refreshId = null;
       const previous = state.entitlement;
       const next = entitlement ?? (previous?.season === season ? { ...previous, active: false } : previous);
@@ -59,8 +59,13 @@ export const billingSlice = createSlice({
   },
 });
 
-export const { applyStoreAnswer, startRefresh, startStoreRequest, finishStoreRequest, dismissStoreOutcome } =
-  billingSlice.actions;
+export const {
+  applyStoreResponse,
+  startRefresh,
+  startStoreRequest,
+  finishStoreRequest,
+  dismissStoreOutcome,
+} = billingSlice.actions;
 
 export const entitlementRecord: StoredRecord<Entitlement | null> = {
   key: 'entitlement',

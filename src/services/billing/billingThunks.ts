@@ -6,7 +6,7 @@ import type { AppThunk } from '../store/createAppStore';
 import { selectSubscriptionSeason } from './billingSelectors';
 import type { Product } from './BillingService';
 import {
-  applyStoreAnswer,
+  applyStoreResponse,
   finishStoreRequest,
   startRefresh,
   startStoreRequest,
@@ -19,26 +19,26 @@ export const PRODUCT_TIMEOUT_MS = 10 * SECOND_MS;
 /** Includes the user's time in the store's payment or sign-in sheet. */
 export const STORE_REQUEST_TIMEOUT_MS = MINUTE_MS;
 
-/** Resolves to null when the store gives no answer. */
+/** Resolves to null when the store gives no response. */
 export function loadProduct(season: string): AppThunk<Promise<Product | null>> {
   return (_dispatch, _getState, { billing }) =>
     applyTimeout(billing.getProduct(season), PRODUCT_TIMEOUT_MS).catch(() => null);
 }
 
-/** Without an answer from the store, the stored entitlement stays valid until its `expiresAt`. */
+/** Without a response from the store, the stored entitlement stays valid until its `expiresAt`. */
 export function refreshEntitlement(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { billing }) => {
     const season = selectSubscriptionSeason(getState());
     const refreshId = nanoid();
     dispatch(startRefresh(refreshId));
-    const [answer] = await Promise.allSettled([billing.getEntitlement(season)]);
-    if (answer.status === 'fulfilled' && getState().billing.refreshId === refreshId) {
-      dispatch(applyStoreAnswer({ season, entitlement: answer.value }));
+    const [response] = await Promise.allSettled([billing.getEntitlement(season)]);
+    if (response.status === 'fulfilled' && getState().billing.refreshId === refreshId) {
+      dispatch(applyStoreResponse({ season, entitlement: response.value }));
     }
   };
 }
 
-/** The timeout ends only the wait: `sendRequest` continues, and still applies a late answer. */
+/** The timeout ends only the wait: `sendRequest` continues, and still applies a late response. */
 function trackStoreRequest(
   request: StoreRequest,
   sendRequest: AppThunk<Promise<StoreOutcome>>,
@@ -58,7 +58,7 @@ export function purchaseProduct({ productId, season }: Product): AppThunk<Promis
   return trackStoreRequest('purchase', async (dispatch, _getState, { billing }) => {
     const outcome = await billing.purchase(productId);
     if (outcome.kind === 'purchased')
-      dispatch(applyStoreAnswer({ season, entitlement: outcome.entitlement }));
+      dispatch(applyStoreResponse({ season, entitlement: outcome.entitlement }));
     return outcome.kind;
   });
 }
@@ -66,7 +66,7 @@ export function purchaseProduct({ productId, season }: Product): AppThunk<Promis
 export function restorePurchase(season: string): AppThunk<Promise<void>> {
   return trackStoreRequest('restore', async (dispatch, _getState, { billing, clock }) => {
     const entitlement = await billing.restore(season);
-    dispatch(applyStoreAnswer({ season, entitlement }));
+    dispatch(applyStoreResponse({ season, entitlement }));
     return isSeasonUnlocked(entitlement, season, clock.getNowMs()) ? 'restored' : 'notFound';
   });
 }

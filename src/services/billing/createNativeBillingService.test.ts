@@ -180,10 +180,17 @@ describe('finishing', () => {
 });
 
 describe('purchase', () => {
-  it('returns the entitlement and finishes the transaction', async () => {
+  it('returns the entitlement', async () => {
     store.launchPurchase.mockResolvedValue(createPurchase({ isFinished: false }));
 
     expect(await billing.purchase(PRODUCT_ID)).toEqual({ kind: 'purchased', entitlement: ENTITLEMENT });
+  });
+
+  it('finishes the transaction', async () => {
+    store.launchPurchase.mockResolvedValue(createPurchase({ isFinished: false }));
+
+    await billing.purchase(PRODUCT_ID);
+
     expect(store.finishPurchase).toHaveBeenCalledWith('purchase-1');
   });
 

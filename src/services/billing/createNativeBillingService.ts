@@ -30,7 +30,7 @@ async function assertStoreReachable(productId: string): Promise<void> {
   await NativeStoreBilling.getPrice(productId);
 }
 
-/** An offline store can answer from an empty cache, so null is returned only from a reachable one. */
+/** An offline store can respond from an empty cache, so null is returned only from a reachable one. */
 async function queryConfirmedPurchase(productId: string): Promise<StorePurchase | null> {
   const purchase = await queryPurchase(productId);
   if (purchase) {

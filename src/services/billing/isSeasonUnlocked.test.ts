@@ -13,8 +13,8 @@ it.each([
   ['its season at expiresAt', ENTITLEMENT, '2026-2027', 1000, false],
   ['an earlier season', ENTITLEMENT, '2025-2026', 0, true],
   ['a later season', ENTITLEMENT, '2027-2028', 0, false],
-  ['a refunded purchase', { ...ENTITLEMENT, active: false }, '2026-2027', 0, false],
-  ['no entitlement', null, '2026-2027', 0, false],
-])('decides for %s', (_description, entitlement, season, nowMs, expected) => {
+  ['its season after a refund', { ...ENTITLEMENT, active: false }, '2026-2027', 0, false],
+  ['a season without an entitlement', null, '2026-2027', 0, false],
+])('returns whether it unlocks %s', (_description, entitlement, season, nowMs, expected) => {
   expect(isSeasonUnlocked(entitlement, season, nowMs)).toBe(expected);
 });

@@ -11,7 +11,7 @@ const ERROR_KIND_BY_CODE = new Map<unknown, StoreErrorKind>([
   ['storeKit.notAvailableInStorefront', 'refused'],
 ]);
 
-/** An error with any other code is no answer from the store, so it counts as 'unavailable'. */
+/** An error with any other code is no definite response from the store, so it counts as 'unavailable'. */
 export function classifyStoreError(error: unknown): StoreErrorKind {
   const code = error instanceof Object && 'code' in error ? error.code : null;
   return ERROR_KIND_BY_CODE.get(code) ?? 'unavailable';

@@ -15,10 +15,14 @@ it.each(['', '0', '61', '-5', '2.5', '1e1', 'five'])('refuses the initial lead t
   });
 });
 
-it.each(['0', '5', '6'])('refuses the last lead time %j after an initial one of 5', (text) => {
+it.each([
+  ['0', 'Enter whole minutes from 1 to 60.'],
+  ['5', 'Enter fewer minutes than for the initial warning.'],
+  ['6', 'Enter fewer minutes than for the initial warning.'],
+])('refuses the last lead time %j after an initial one of 5', (text, expectedError) => {
   expect(parseLeadTimes('5', text)).toEqual({
     kind: 'invalid',
     initialError: null,
-    lastError: expect.any(String),
+    lastError: expectedError,
   });
 });

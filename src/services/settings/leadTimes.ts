@@ -3,7 +3,7 @@ import type { Settings } from './settings';
 const MAX_LEAD_MINUTES = 60;
 const RANGE_ERROR = `Enter whole minutes from 1 to ${MAX_LEAD_MINUTES}.`;
 
-type LeadTimes = Pick<Settings, 'initialLeadMinutes' | 'lastLeadMinutes'>;
+export type LeadTimes = Pick<Settings, 'initialLeadMinutes' | 'lastLeadMinutes'>;
 
 type LeadTimesResult =
   | { kind: 'valid'; leadTimes: LeadTimes }

@@ -1,14 +1,8 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../clock/Clock';
 import { formatAge } from '../clock/formatTime';
 import type { Session } from './session';
-import { getEndTimes, getLimitingResult, getSessionRange } from './sessionTimes';
+import { getLimitingResult, getSessionRange } from './sessionTimes';
 import { getLevelLabel, type TimerLevel } from './timerLevel';
-
-/** In whole seconds; negative after expiry. A stopped session keeps its last value. */
-export function getRemainingMs(session: Session, nowMs: number): number {
-  const remainingMs = getEndTimes(session).minEndAt - (session.stoppedAt ?? nowMs);
-  return Math.ceil(remainingMs / SECOND_MS) * SECOND_MS;
-}
 
 /** Returns for example "38:24", "1:45:00", or "+03:10" for a negative `remainingMs`. */
 export function formatCountdown(remainingMs: number): string {

@@ -3,7 +3,8 @@ import { AccessibilityInfo } from 'react-native';
 import type { Services } from '../Services';
 import type { AlertLevel } from '../settings/settings';
 import type { AppStore } from '../store/createAppStore';
-import { describeTimer, getRemainingMs } from './formatCountdown';
+import { describeTimer } from './formatCountdown';
+import { getRemainingMs } from './sessionTimes';
 import { getTimerLevel, type TimerLevel } from './timerLevel';
 import { selectRunningSession } from './timerSelectors';
 

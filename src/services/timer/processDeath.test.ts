@@ -73,26 +73,29 @@ it.each([
   ],
   ['stopping', (store) => store.dispatch(stopSession(SAMPLE_NOW_MS)), RUNNING, ENDED],
   ['resetting', (store) => store.dispatch(resetSession(SAMPLE_NOW_MS)), RUNNING, ENDED],
-])('%s is atomic when the process dies between any two writes', async (_name, runAction, before, after) => {
-  const recoveredStates = [];
-  let isComplete = false;
+])(
+  '%s is atomic when the process is killed between any two writes',
+  async (_name, runAction, before, after) => {
+    const recoveredStates = [];
+    let isComplete = false;
 
-  for (let writeLimit = 0; !isComplete; writeLimit += 1) {
-    const services = createSnowServices();
-    const { store, stopApp } = await (before === RUNNING ? launchRunningStore : launchStore)(services);
-    const { hasBlockedWrite, restoreWrites } = limitWrites(services, writeLimit);
-    runAction(store);
-    await flushPromises();
-    stopApp();
-    restoreWrites();
-    isComplete = !hasBlockedWrite();
-    recoveredStates.push(await readStateAfterLaunch(services));
-  }
+    for (let writeLimit = 0; !isComplete; writeLimit += 1) {
+      const services = createSnowServices();
+      const { store, stopApp } = await (before === RUNNING ? launchRunningStore : launchStore)(services);
+      const { hasBlockedWrite, restoreWrites } = limitWrites(services, writeLimit);
+      runAction(store);
+      await flushPromises();
+      stopApp();
+      restoreWrites();
+      isComplete = !hasBlockedWrite();
+      recoveredStates.push(await readStateAfterLaunch(services));
+    }
 
-  expect(recoveredStates[0]).toEqual(before);
-  expect(recoveredStates.at(-1)).toEqual(after);
-  recoveredStates.forEach((state) => expect([before, after]).toContainEqual(state));
-});
+    expect(recoveredStates[0]).toEqual(before);
+    expect(recoveredStates.at(-1)).toEqual(after);
+    recoveredStates.forEach((state) => expect([before, after]).toContainEqual(state));
+  },
+);
 
 it('logs a session at the next launch when its log write failed', async () => {
   const { services, store, stopApp } = await launchRunningStore();

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../clock/Clock';
+import { MINUTE_MS, SECOND_MS } from '../clock/Clock';
 import { getMinuteRange, type MinuteRange } from '../holdover/formatHoldover';
 import type { TimedResult } from '../holdover/holdoverTypes';
 import { listLookups, type Session, type SessionLookup } from './session';
@@ -28,7 +28,7 @@ export function getLimitingResult(session: Session): TimedResult {
   );
 }
 
-/** Returns the first change to conditions without a time. It ends the protection for good. */
+/** Returns the first change to conditions without a time. It ends the protection permanently. */
 export function findEndingChange(session: Session): SessionLookup | undefined {
   return session.weatherChanges.find(({ result }) => result.kind === 'noHoldover');
 }
@@ -40,4 +40,10 @@ export function getEndTimes(session: Session): EndTimes {
     minEndAt: Math.min(session.startAt + minMinutes * MINUTE_MS, endedAt),
     maxEndAt: Math.min(session.startAt + maxMinutes * MINUTE_MS, endedAt),
   };
+}
+
+/** In whole seconds; negative after expiry. A stopped session keeps its last value. */
+export function getRemainingMs(session: Session, nowMs: number): number {
+  const remainingMs = getEndTimes(session).minEndAt - (session.stoppedAt ?? nowMs);
+  return Math.ceil(remainingMs / SECOND_MS) * SECOND_MS;
 }

@@ -1,4 +1,4 @@
-import { findStartTimeProblem, resolveClockTime } from './startTime';
+import { findStartTimeError, resolveClockTime } from './startTime';
 
 function createZone(changeAt: string, offsetBefore: number, offsetAfter: number) {
   return (timeMs: number) => (timeMs < Date.parse(changeAt) ? offsetBefore : offsetAfter);
@@ -25,13 +25,13 @@ describe('resolveClockTime', () => {
   });
 });
 
-describe('findStartTimeProblem', () => {
+describe('findStartTimeError', () => {
   it.each([
     [1, 'That time is in the future.'],
     [0, null],
     [-3_600_000, null],
     [-3_600_001, 'That is more than 60 minutes ago.'],
-  ])('judges a start %i ms from now', (startAt, expected) => {
-    expect(findStartTimeProblem(startAt, 0, null)).toBe(expected);
+  ])('for a start %i ms from now returns %j', (startAt, expected) => {
+    expect(findStartTimeError(startAt, 0, null)).toBe(expected);
   });
 });

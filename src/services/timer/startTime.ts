@@ -36,11 +36,7 @@ export function resolveClockTime(
 }
 
 /** Returns why `startAt` is refused, or null. `createdAt` is that of the edited session, or null for a new one. */
-export function findStartTimeProblem(
-  startAt: number,
-  nowMs: number,
-  createdAt: number | null,
-): string | null {
+export function findStartTimeError(startAt: number, nowMs: number, createdAt: number | null): string | null {
   if (startAt > nowMs) return 'That time is in the future.';
   if (startAt >= (createdAt ?? nowMs) - MAX_BACKDATE_MINUTES * MINUTE_MS) return null;
   return `That is more than ${MAX_BACKDATE_MINUTES} minutes ${createdAt === null ? 'ago' : 'before the timer was set'}.`;

@@ -10,8 +10,7 @@ import {
 import { MINUTE_MS } from '../clock/Clock';
 import { changeConditions } from '../conditions/conditionsThunks';
 import { updateSettings } from '../settings/settingsSlice';
-import { getRemainingMs } from './formatCountdown';
-import { getEndTimes } from './sessionTimes';
+import { getEndTimes, getRemainingMs } from './sessionTimes';
 import { listAlertTimes } from './timerLevel';
 import { selectRunningSession } from './timerSelectors';
 import { resetSession, stopSession } from './timerSlice';

@@ -1,13 +1,12 @@
 import { MINUTE_MS } from '../clock/Clock';
 import { getMinuteRange } from '../holdover/formatHoldover';
-import { ALERT_LEVELS, type AlertLevel, type Settings } from '../settings/settings';
+import type { LeadTimes } from '../settings/leadTimes';
+import { ALERT_LEVELS, type AlertLevel } from '../settings/settings';
 import type { Session } from './session';
 import { findEndingChange, getEndTimes, getLimitingResult } from './sessionTimes';
 
 export type TimerLevel =
   'running' | 'warnInitial' | 'warnLast' | 'expired' | 'pastMaximum' | 'noHoldover' | 'stopped';
-
-export type LeadTimes = Pick<Settings, 'initialLeadMinutes' | 'lastLeadMinutes'>;
 
 interface AlertTime {
   level: AlertLevel;

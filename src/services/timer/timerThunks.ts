@@ -7,7 +7,7 @@ import { selectCalculation } from '../holdover/holdoverSelectors';
 import type { AppThunk } from '../store/createAppStore';
 import { createSession } from './createSession';
 import { getLatestLookup } from './session';
-import { findStartTimeProblem } from './startTime';
+import { findStartTimeError } from './startTime';
 import { selectRunningSession, selectWeatherChangePreview } from './timerSelectors';
 import { addWeatherChange, setSessionStart, startSession } from './timerSlice';
 
@@ -29,8 +29,8 @@ export function startTimer(id: string, startAt: number): AppThunk<string | null>
     if (calculation.kind === 'incomplete' || calculation.result.kind === 'noHoldover' || !aircraft) {
       return 'There is no time to start. Close this and enter the current weather.';
     }
-    const problem = findStartTimeProblem(startAt, clock.getNowMs(), null);
-    if (problem !== null) return problem;
+    const error = findStartTimeError(startAt, clock.getNowMs(), null);
+    if (error !== null) return error;
 
     const { query, result } = calculation;
     const input = selectConditionsInput(state, 'calculator');
@@ -43,9 +43,9 @@ export function startTimer(id: string, startAt: number): AppThunk<string | null>
 export function editStartTime(startAt: number): AppThunk<string | null> {
   return (dispatch, getState, { clock }) => {
     const session = selectRunningSession(getState());
-    const problem = session && findStartTimeProblem(startAt, clock.getNowMs(), session.createdAt);
-    if (problem === null) dispatch(setSessionStart(startAt));
-    return problem;
+    const error = session && findStartTimeError(startAt, clock.getNowMs(), session.createdAt);
+    if (error === null) dispatch(setSessionStart(startAt));
+    return error;
   };
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ActionDock } from '../../../components/ActionDock';
 import { Button } from '../../../components/Button';
 import { DetailRow } from '../../../components/DetailRow';
 import { ListGroup } from '../../../components/ListGroup';
@@ -11,7 +12,6 @@ import { buildReport } from '../../../services/timer/report/buildReport';
 import type { Session } from '../../../services/timer/session';
 import { enqueueLogEntry } from '../../../services/timer/timerSlice';
 import { OutdatedSeasonBanner } from '../../shared/OutdatedSeasonBanner';
-import { ActionDock } from '../../../components/ActionDock';
 import { ButtonRow } from '../ButtonRow';
 import { ReportDetailsRow } from '../report/ReportDetailsRow';
 import { useReportActions } from '../report/useReportActions';

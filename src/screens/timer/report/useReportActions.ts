@@ -6,7 +6,7 @@ import type { Session } from '../../../services/timer/session';
 
 const COMPOSER_TIMEOUT_MS = 5000;
 
-const MAIL_PROBLEMS = { noAccount: 'No mail account is set up.', failed: 'Mail did not open.' };
+const MAIL_ERROR_MESSAGES = { noAccount: 'No mail account is set up.', failed: 'Mail did not open.' };
 
 interface ReportActions {
   emailReport(): Promise<void>;
@@ -39,7 +39,7 @@ export function useReportActions(session: Session): ReportActions {
         mail.openComposer({ recipient, subject, body }),
         COMPOSER_TIMEOUT_MS,
       ).catch(() => 'failed' as const);
-      if (outcome !== 'opened') offerClipboard(MAIL_PROBLEMS[outcome], body);
+      if (outcome !== 'opened') offerClipboard(MAIL_ERROR_MESSAGES[outcome], body);
     },
     shareReport: async () => {
       const { subject, body } = formatReport(session, clock);

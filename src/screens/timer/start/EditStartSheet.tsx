@@ -8,7 +8,7 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { Sheet } from '../../../components/Sheet';
 import { useAppDispatch, useAppSelector } from '../../../services/store/hooks';
 import type { Session } from '../../../services/timer/session';
-import { findStartTimeProblem } from '../../../services/timer/startTime';
+import { findStartTimeError } from '../../../services/timer/startTime';
 import { selectRunningSession } from '../../../services/timer/timerSelectors';
 import { editStartTime } from '../../../services/timer/timerThunks';
 import { useOpenTab } from '../../navigation/useOpenTab';
@@ -22,9 +22,9 @@ function EditStartForm({ session }: { session: Session }): ReactElement {
   const [startAt, setStartAt] = useState(session.startAt);
   const [pickerZone, setPickerZone] = useState<PickerZone>(null);
   const [isConfirming, setIsConfirming] = useState(false);
-  const problem = useClockValue((nowMs) => findStartTimeProblem(startAt, nowMs, session.createdAt));
+  const error = useClockValue((nowMs) => findStartTimeError(startAt, nowMs, session.createdAt));
   const comparison = (
-    <EndTimeComparison current={session} proposed={problem === null ? { ...session, startAt } : session} />
+    <EndTimeComparison current={session} proposed={error === null ? { ...session, startAt } : session} />
   );
 
   function saveStart(): void {
@@ -38,10 +38,10 @@ function EditStartForm({ session }: { session: Session }): ReactElement {
       onClose={() => openTab('TimerTab')}
       footer={
         <>
-          {problem !== null && <InlineNotice tone="error" message={problem} />}
+          {error !== null && <InlineNotice tone="error" message={error} />}
           <Button
             label="Save start time"
-            isDisabled={problem !== null}
+            isDisabled={error !== null}
             onPress={startAt > session.startAt ? () => setIsConfirming(true) : saveStart}
           />
         </>

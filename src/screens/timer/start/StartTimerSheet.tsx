@@ -9,7 +9,7 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { Sheet } from '../../../components/Sheet';
 import { MINUTE_MS } from '../../../services/clock/Clock';
 import { useAppDispatch, useAppSelector, useServices } from '../../../services/store/hooks';
-import { findStartTimeProblem, floorTime } from '../../../services/timer/startTime';
+import { findStartTimeError, floorTime } from '../../../services/timer/startTime';
 import { selectRunningSession } from '../../../services/timer/timerSelectors';
 import { startTimer } from '../../../services/timer/timerThunks';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -28,16 +28,16 @@ export function StartTimerSheet({ navigation }: RootScreenProps<'StartTimerSheet
   const [clockTimeMs, setClockTimeMs] = useState(() => floorTime(clock.getNowMs(), MINUTE_MS));
   const [pickerZone, setPickerZone] = useState<PickerZone>(null);
   const [unconfirmedStartAt, setUnconfirmedStartAt] = useState<number | null>(null);
-  const [refusal, setRefusal] = useState<string | null>(null);
-  const clockTimeProblem = useClockValue((nowMs) => findStartTimeProblem(clockTimeMs, nowMs, null));
+  const [submitError, setSubmitError] = useState<string | null>(null);
+  const clockTimeError = useClockValue((nowMs) => findStartTimeError(clockTimeMs, nowMs, null));
   const [clockTime] = useClockReadings(clockTimeMs);
-  const problem = refusal ?? clockTimeProblem;
+  const error = submitError ?? clockTimeError;
 
   function beginSession(startAt: number): void {
-    const startProblem = dispatch(startTimer(sessionId, startAt));
+    const startError = dispatch(startTimer(sessionId, startAt));
     setUnconfirmedStartAt(null);
-    setRefusal(startProblem);
-    if (startProblem === null) openTab('TimerTab');
+    setSubmitError(startError);
+    if (startError === null) openTab('TimerTab');
   }
 
   function requestStart(startAt: number): void {
@@ -47,7 +47,7 @@ export function StartTimerSheet({ navigation }: RootScreenProps<'StartTimerSheet
 
   function changeClockTime(timeMs: number): void {
     setClockTimeMs(timeMs);
-    setRefusal(null);
+    setSubmitError(null);
   }
 
   return (
@@ -56,11 +56,11 @@ export function StartTimerSheet({ navigation }: RootScreenProps<'StartTimerSheet
       onClose={navigation.goBack}
       footer={
         <>
-          {problem !== null && <InlineNotice tone="error" message={problem} />}
+          {error !== null && <InlineNotice tone="error" message={error} />}
           <Button
             label={`Start from ${clockTime.text}`}
             icon="play"
-            isDisabled={clockTimeProblem !== null}
+            isDisabled={clockTimeError !== null}
             onPress={() => requestStart(clockTimeMs)}
           />
         </>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ActionDock } from '../../../components/ActionDock';
 import { Button } from '../../../components/Button';
 import { Panes } from '../../../components/Panes';
 import { Screen } from '../../../components/Screen';
@@ -15,7 +16,6 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { OutdatedSeasonBanner } from '../../shared/OutdatedSeasonBanner';
 import { useDiscardGuard } from '../../shared/useDiscardGuard';
-import { ActionDock } from '../../../components/ActionDock';
 import { WeatherChangeOutcome } from './WeatherChangeOutcome';
 import { WeatherHistory } from './WeatherHistory';
 
