@@ -1,4 +1,4 @@
-import { freeze, type Action } from '@reduxjs/toolkit';
+import type { Action } from '@reduxjs/toolkit';
 import type { z } from 'zod';
 
 import type { AppThunk, RootState } from '../store/createAppStore';
@@ -31,8 +31,8 @@ function loadCollection<Item extends { id: string }>({
       const textsByKey = await storage.getMany(keys.slice(startIndex, startIndex + BATCH_SIZE));
       for (const [key, text] of Object.entries(textsByKey)) {
         try {
-          // The reducer would otherwise freeze all items in one long task.
-          if (text !== null) items.push(freeze(parseRecord(text, schema), true));
+          // Immer skips a frozen item. It would otherwise freeze every nested object in one long task.
+          if (text !== null) items.push(Object.freeze(parseRecord(text, schema)));
         } catch {
           dispatch(markRecordUnreadable({ key, label }));
         }
