@@ -25,6 +25,13 @@ export const HOLDOVER_SCENARIOS: Scenario[] = [
   { name: 'hot-result', conditions: LIGHT_SNOW, favouriteIds: [BRAND_ID] },
   { name: 'hot-overview', conditions: LIGHT_SNOW, favouriteIds: [BRAND_ID], runSteps: scrollToOverview },
   {
+    name: 'hot-overview-degree-specific',
+    conditions: LIGHT_SNOW,
+    favouriteIds: [BRAND_ID],
+    settings: { isDegreeSpecificAllowed: true },
+    runSteps: scrollToOverview,
+  },
+  {
     name: 'hot-required-time',
     conditions: { ...LIGHT_SNOW, temperatureC: -6 },
     runSteps: async (page) => {

@@ -128,7 +128,7 @@ function DockedResult(): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   dock: {
-    maxHeight: '50%',
+    maxHeight: '60%',
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
     backgroundColor: colors.surface,
