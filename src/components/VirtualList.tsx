@@ -44,6 +44,7 @@ export function VirtualList<Item extends object>({
 }: VirtualListProps<Item>): ReactElement {
   const listRef = useRef<FlatList<Item | null>>(null);
   const idleTimeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const hasScrolledRef = useRef(false);
   const [isScrolling, setIsScrolling] = useState(false);
   const focusedInputProps = useFocusedInputScroll((offset) =>
     listRef.current?.scrollToOffset({ offset, animated: false }),
@@ -52,11 +53,12 @@ export function VirtualList<Item extends object>({
   useEffect(() => () => clearTimeout(idleTimeoutRef.current), []);
 
   useEffect(() => {
-    if (scrollResetKey !== undefined) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    if (hasScrolledRef.current) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
     focusedInputProps.onScroll(event);
+    hasScrolledRef.current = true;
     setIsScrolling(true);
     clearTimeout(idleTimeoutRef.current);
     idleTimeoutRef.current = setTimeout(() => setIsScrolling(false), SCROLL_IDLE_TIMEOUT_MS);
