@@ -114,7 +114,6 @@ export function VisibilityGrid({
 }: VisibilityGridProps): ReactElement {
   const styles = useStyles();
   const { isTablet } = useLayout();
-  // React Compiler would create the rows again whenever `highlightedCell` changes.
   const rows = useMemo(() => createVisibilityGrid(table, lightings, unit), [table, lightings, unit]);
   return (
     <View style={[styles.grid, isTablet && styles.tabletGrid]}>

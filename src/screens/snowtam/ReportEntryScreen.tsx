@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Panes } from '../../components/Panes';
@@ -11,10 +11,12 @@ import type { SnowtamScreenProps } from './snowtamRoutes';
 
 export function ReportEntryScreen({ navigation }: SnowtamScreenProps<'ReportEntry'>): ReactElement {
   const { hasTwoPanes } = useLayout();
-  const showOpenDecode = useCallback(() => {
+  
+function showOpenDecode(): void {
     Keyboard.dismiss();
     if (!hasTwoPanes) navigation.navigate('DecodedReport');
-  }, [hasTwoPanes, navigation]);
+  }
+
 
   return (
     <Screen title="SNOWTAM" subtitle="Also US FICON and Canadian RSC">

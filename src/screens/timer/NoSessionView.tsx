@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -31,10 +31,10 @@ export function NoSessionView(): ReactElement {
   const openTab = useOpenTab();
   const { hasTwoPanes } = useLayout();
   const hasUnreadableSession = useAppSelector((state) => state.timer.hasUnreadableSession);
-  const openEntry = useCallback(
-    (sessionId: string) => navigation.navigate('TimerLog', { sessionId }),
-    [navigation],
-  );
+
+  function openEntry(sessionId: string): void {
+    navigation.navigate('TimerLog', { sessionId });
+  }
 
   return (
     <Panes

@@ -1,10 +1,10 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { useLayout } from '../../components/useLayout';
 import { useRootNavigation } from '../navigation/routes';
 
-export const StartTimerButton = memo(function StartTimerButton(): ReactElement {
+export function StartTimerButton(): ReactElement {
   const navigation = useRootNavigation();
   const { hasLargeText } = useLayout();
   return (
@@ -14,4 +14,4 @@ export const StartTimerButton = memo(function StartTimerButton(): ReactElement {
       onPress={() => navigation.navigate('StartTimerSheet')}
     />
   );
-});
+}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
@@ -30,9 +30,13 @@ export function FluidListScreen({ navigation }: ReferenceScreenProps<'FluidList'
   const { fluids, edition } = useAppSelector((state) => selectDataset(state, authority));
   const currentDate = useCurrentDate();
 
-  const entriesOfType = fluids
-    .filter((fluid) => fluidType === null || fluid.type === fluidType)
-    .map((fluid) => createDatedFluidEntry(fluid, currentDate));
+  const entriesOfType = useMemo(
+    () =>
+      fluids
+        .filter((fluid) => fluidType === null || fluid.type === fluidType)
+        .map((fluid) => createDatedFluidEntry(fluid, currentDate)),
+    [fluids, fluidType, currentDate],
+  );
   const matchingIds = new Set(searchFluids(fluids, searchQuery).map((fluid) => fluid.id));
   const entries = entriesOfType.filter((entry) => matchingIds.has(entry.id));
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { SegmentedControl } from '../../../components/SegmentedControl';
@@ -26,9 +26,13 @@ export function TableListScreen({ navigation }: ReferenceScreenProps<'TableList'
   const [searchQuery, setSearchQuery] = useState('');
   const dataset = useAppSelector((state) => selectDataset(state, authority));
 
-  const entriesForFlaps = listTables(dataset)
-    .filter((table) => table.flaps === flaps)
-    .map(createTableEntry);
+  const entriesForFlaps = useMemo(
+    () =>
+      listTables(dataset)
+        .filter((table) => table.flaps === flaps)
+        .map(createTableEntry),
+    [dataset, flaps],
+  );
   const matchingKeys =
     searchQuery === '' ? null : new Set(searchReference(dataset, searchQuery).map(getEntryKey));
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
@@ -38,7 +38,10 @@ export function TableViewer({ authority, table, query, onBack }: TableViewerProp
   const { edition } = dataset;
   const isUnlocked = useIsSeasonUnlocked(edition.season);
   const [highlightBottom, setHighlightBottom] = useState<number | null>(null);
-  const page = getTablePage(dataset, { table, query, isDegreeSpecificAllowed });
+  const page = useMemo(
+    () => getTablePage(dataset, { table, query, isDegreeSpecificAllowed }),
+    [dataset, table, query, isDegreeSpecificAllowed],
+  );
   if (!page) return <MissingDetail title={`Table ${table}`} onBack={onBack} />;
 
   const hasHighlight = page.grids.some((grid) => findHighlightPosition(grid) !== null);

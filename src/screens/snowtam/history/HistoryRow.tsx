@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -45,7 +45,7 @@ function LowestCodeTile({ summary: { lowestCode, hasErrors } }: Pick<SavedDecode
   );
 }
 
-export const HistoryRow = memo(function HistoryRow({ decode, onOpened }: HistoryRowProps): ReactElement {
+export function HistoryRow({ decode, onOpened }: HistoryRowProps): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const getSelectionStyle = useSelectionStyle();
@@ -101,7 +101,7 @@ export const HistoryRow = memo(function HistoryRow({ decode, onOpened }: History
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

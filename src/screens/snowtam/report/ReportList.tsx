@@ -1,4 +1,4 @@
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -21,7 +21,7 @@ import { RunwayCard } from './RunwayCard';
 
 const MIN_REPORT_COUNT_FOR_SEARCH = 3;
 
-const RowContent = memo(function RowContent({ row }: { row: ReportRow }): ReactElement {
+function RowContent({ row }: { row: ReportRow }): ReactElement {
   switch (row.kind) {
     case 'summary':
       return (
@@ -57,7 +57,7 @@ const RowContent = memo(function RowContent({ row }: { row: ReportRow }): ReactE
         </Card>
       );
   }
-});
+}
 
 function renderRow({ item }: { item: ReportRow }): ReactElement {
   return (

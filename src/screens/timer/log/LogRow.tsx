@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -23,7 +23,7 @@ interface LogRowProps {
   onSelect: (sessionId: string) => void;
 }
 
-export const LogRow = memo(function LogRow({ session, isSelected, onSelect }: LogRowProps): ReactElement {
+export function LogRow({ session, isSelected, onSelect }: LogRowProps): ReactElement {
   const { clock } = useServices();
   const getSelectionStyle = useSelectionStyle();
   const outcome = getSessionOutcome(session, clock.getNowMs());
@@ -48,7 +48,7 @@ export const LogRow = memo(function LogRow({ session, isSelected, onSelect }: Lo
       </AppText>
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Panes } from '../../../components/Panes';
 import { Screen } from '../../../components/Screen';
@@ -16,13 +16,11 @@ export function TimerLogScreen({ navigation, route }: RootScreenProps<'TimerLog'
   const entries = useAppSelector(selectLogEntries);
   const [selectedId, setSelectedId] = useState(route.params?.sessionId);
   const detailEntry = hasTwoPanes ? (entries.find(({ id }) => id === selectedId) ?? entries[0]) : undefined;
-  const openEntry = useCallback(
-    (sessionId: string) => {
-      setSelectedId(sessionId);
-      if (!hasTwoPanes) navigation.navigate('LogEntry', { sessionId });
-    },
-    [hasTwoPanes, navigation],
-  );
+
+  function openEntry(sessionId: string): void {
+    setSelectedId(sessionId);
+    if (!hasTwoPanes) navigation.navigate('LogEntry', { sessionId });
+  }
 
   return (
     <Screen title="Log" onBack={navigation.goBack}>
