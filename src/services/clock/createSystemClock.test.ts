@@ -52,6 +52,22 @@ describe('getUtcOffsetMinutes', () => {
     expect(createSystemClock().getUtcOffsetMinutes(Date.parse('2027-01-09T23:30:00Z'))).toBe(60);
   });
 
+  it.each(['2027-01-09T23:30:00Z', '2027-01-09T11:30:00Z', '2027-01-09T14:30:00Z'])(
+    'reads %s on a device that imposes its 12-hour clock',
+    (time) => {
+      setDeviceTimeZone('Europe/Oslo', { hourCycle: 'h12' });
+
+      expect(createSystemClock().getUtcOffsetMinutes(Date.parse(time))).toBe(60);
+    },
+  );
+
+  it('uses the offset of Date when the device imposes another calendar', () => {
+    const date = new Date('2027-01-09T05:12:00Z');
+    setDeviceTimeZone('Europe/Oslo', { calendar: 'buddhist' });
+
+    expect(createSystemClock().getUtcOffsetMinutes(date.getTime())).toBeCloseTo(-date.getTimezoneOffset());
+  });
+
   it('follows a time zone change without a restart', () => {
     const timeMs = Date.parse('2027-01-09T05:12:00Z');
     setDeviceTimeZone('Europe/Oslo');

@@ -14,6 +14,8 @@ const FORMATTER_OPTIONS: Intl.DateTimeFormatOptions = {
 /** A formatter keeps the time zone of its creation, and is too slow to create on each call. */
 const FORMATTER_MAX_AGE_MS = 15 * SECOND_MS;
 
+const MAX_OFFSET_MINUTES = 14 * 60;
+
 /** Uses Intl, which asks the system: on Hermes, `Date` keeps the time zone in which the app was launched. */
 export function createUtcOffsetReader(): Clock['getUtcOffsetMinutes'] {
   let formatter: Intl.DateTimeFormat;
@@ -26,6 +28,9 @@ export function createUtcOffsetReader(): Clock['getUtcOffsetMinutes'] {
     }
     // On Android, Hermes can format the first hour of a day as 24 in spite of `hourCycle`.
     const localText = formatter.format(timeMs).replace('24:', '00:');
-    return moment.utc(localText, 'DD/MM/YYYY, HH:mm').valueOf() / MINUTE_MS - Math.floor(timeMs / MINUTE_MS);
+    const localMs = moment.utc(localText, 'DD/MM/YYYY, HH:mm a').valueOf();
+    const offsetMinutes = localMs / MINUTE_MS - Math.floor(timeMs / MINUTE_MS);
+    // A device's settings can override the format, and a session with a NaN offset could not be loaded again.
+    return Math.abs(offsetMinutes) <= MAX_OFFSET_MINUTES ? offsetMinutes : moment(timeMs).utcOffset();
   };
 }
