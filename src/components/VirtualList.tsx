@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import {
   FlatList,
   StyleSheet,
@@ -21,7 +21,7 @@ interface VirtualListProps<Item> extends Pick<FlatListProps<Item>, 'aria-label' 
   /** The default is the index, with which new search results update the mounted rows. */
   keyExtractor?: (item: Item) => string;
   renderItem: (row: { item: Item; index: number }) => ReactElement;
-  /** These first items stay mounted, so the count should not exceed what a phone shows. */
+  /** These first items stay mounted at the top of the list, so the count should not exceed what a phone shows. */
   initialNumToRender?: number;
   ListHeaderComponent?: ReactElement | null;
   ListEmptyComponent?: ReactElement;
@@ -44,21 +44,22 @@ export function VirtualList<Item extends object>({
 }: VirtualListProps<Item>): ReactElement {
   const listRef = useRef<FlatList<Item | null>>(null);
   const idleTimeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const hasScrolledRef = useRef(false);
   const [isScrolling, setIsScrolling] = useState(false);
+  const [isAtTop, setIsAtTop] = useState(true);
   const focusedInputProps = useFocusedInputScroll((offset) =>
     listRef.current?.scrollToOffset({ offset, animated: false }),
   );
 
   useEffect(() => () => clearTimeout(idleTimeoutRef.current), []);
 
-  useEffect(() => {
-    if (hasScrolledRef.current) listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey]);
+  const scrollToTop = useEffectEvent(() => {
+    if (!isAtTop) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  });
+  useEffect(() => scrollToTop(), [scrollResetKey]);
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
     focusedInputProps.onScroll(event);
-    hasScrolledRef.current = true;
+    setIsAtTop(event.nativeEvent.contentOffset.y <= 0);
     setIsScrolling(true);
     clearTimeout(idleTimeoutRef.current);
     idleTimeoutRef.current = setTimeout(() => setIsScrolling(false), SCROLL_IDLE_TIMEOUT_MS);
@@ -71,7 +72,7 @@ export function VirtualList<Item extends object>({
       data={[null, ...data]}
       keyExtractor={(item, index) => (item && keyExtractor ? keyExtractor(item) : `row-${index}`)}
       renderItem={({ item, index }) => (item ? renderItem({ item, index: index - 1 }) : ListHeaderComponent)}
-      initialNumToRender={initialNumToRender + 1}
+      initialNumToRender={isAtTop ? initialNumToRender + 1 : 1}
       ListFooterComponent={data.length === 0 ? ListEmptyComponent : ListFooterComponent}
       ListFooterComponentStyle={styles.footer}
       {...focusedInputProps}
