@@ -19,4 +19,17 @@ export const FAULT_SCENARIOS: Scenario[] = [
       await pressControl(page, 'button', 'Start timer');
     },
   },
+  {
+    name: 'fault-launch-failed',
+    runSteps: async (page) => {
+      // The listener runs after the entry module has created the fakes, and before the app starts.
+      await page.addInitScript(() =>
+        document.addEventListener('DOMContentLoaded', () =>
+          Reflect.deleteProperty(window.fakeServices.clock, 'subscribeToTicks'),
+        ),
+      );
+      await page.reload();
+      await page.getByText('The app could not start').waitFor();
+    },
+  },
 ];
