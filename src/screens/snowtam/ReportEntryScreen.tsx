@@ -11,12 +11,11 @@ import type { SnowtamScreenProps } from './snowtamRoutes';
 
 export function ReportEntryScreen({ navigation }: SnowtamScreenProps<'ReportEntry'>): ReactElement {
   const { hasTwoPanes } = useLayout();
-  
-function showOpenDecode(): void {
+
+  function showOpenDecode(): void {
     Keyboard.dismiss();
     if (!hasTwoPanes) navigation.navigate('DecodedReport');
   }
-
 
   return (
     <Screen title="SNOWTAM" subtitle="Also US FICON and Canadian RSC">
