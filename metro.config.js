@@ -1,3 +1,6 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Metro's cache key omits the Babel configuration, so a new plugin would skip every unchanged file.
+  cacheVersion: JSON.stringify(require('./babel.config')),
+});
