@@ -12,3 +12,8 @@ export interface Clock {
   /** Calls `listener` at each whole second. Returns the unsubscribe function. */
   subscribeToTicks(listener: () => void): () => void;
 }
+
+/** Returns the latest multiple of `unitMs` at or before `timeMs`. */
+export function floorTime(timeMs: number, unitMs: number): number {
+  return Math.floor(timeMs / unitMs) * unitMs;
+}

@@ -1,11 +1,10 @@
 import type { Aircraft } from '../aircraft/aircraft';
-import { SECOND_MS, type Clock } from '../clock/Clock';
+import { floorTime, SECOND_MS, type Clock } from '../clock/Clock';
 import type { ConditionsInput } from '../conditions/conditionsInput';
 import type { Dataset } from '../dataset/createDataset';
 import { getBrandName } from '../fluids/fluidSelection';
 import type { HoldoverQuery, TimedResult } from '../holdover/holdoverTypes';
 import { EMPTY_REPORT_DETAILS, type Session } from './session';
-import { floorTime } from './startTime';
 
 interface SessionOptions {
   id: string;

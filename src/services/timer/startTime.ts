@@ -1,12 +1,7 @@
-import { HOUR_MS, MINUTE_MS, type Clock } from '../clock/Clock';
+import { floorTime, HOUR_MS, MINUTE_MS, type Clock } from '../clock/Clock';
 
 const DAY_MS = 24 * HOUR_MS;
 const MAX_BACKDATE_MINUTES = 60;
-
-/** Returns the latest multiple of `unitMs` at or before `timeMs`. */
-export function floorTime(timeMs: number, unitMs: number): number {
-  return Math.floor(timeMs / unitMs) * unitMs;
-}
 
 export function getMinuteOfDay(timeMs: number, utcOffsetMinutes: number): number {
   return Math.floor(((timeMs + utcOffsetMinutes * MINUTE_MS) % DAY_MS) / MINUTE_MS);

@@ -8,9 +8,9 @@ import { SPACING, TOUCH_TARGET } from '../../../components/theme/tokens';
 import { useTheme } from '../../../components/theme/useTheme';
 import { Touchable } from '../../../components/Touchable';
 import { useSelectionStyle } from '../../../components/useSelectionStyle';
-import { MINUTE_MS } from '../../../services/clock/Clock';
+import { floorTime, MINUTE_MS } from '../../../services/clock/Clock';
 import { useServices } from '../../../services/store/hooks';
-import { floorTime, getMinuteOfDay, resolveClockTime } from '../../../services/timer/startTime';
+import { getMinuteOfDay, resolveClockTime } from '../../../services/timer/startTime';
 import { useClockReadings, type ClockReading } from '../useClockReadings';
 
 /** Two times and two steppers fit the narrowest phone up to this text size. */

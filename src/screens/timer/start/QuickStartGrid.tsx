@@ -7,9 +7,8 @@ import { createStylesHook } from '../../../components/theme/useTheme';
 import { Touchable } from '../../../components/Touchable';
 import { useDoubleTapGuard } from '../../../components/useDoubleTapGuard';
 import { useLayout } from '../../../components/useLayout';
-import { MINUTE_MS } from '../../../services/clock/Clock';
+import { floorTime, MINUTE_MS } from '../../../services/clock/Clock';
 import { useServices } from '../../../services/store/hooks';
-import { floorTime } from '../../../services/timer/startTime';
 import { useClockValue } from '../../shared/useClockValue';
 import { useClockReadings } from '../useClockReadings';
 
