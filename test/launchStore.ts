@@ -6,6 +6,7 @@ import {
   SAMPLE_NOW_MS,
   type SampleOptions,
 } from '../dev/fakes/sampleRecords';
+import { MINUTE_MS } from '../src/services/clock/Clock';
 import type { ConditionsInput } from '../src/services/conditions/conditionsInput';
 import { changeConditions } from '../src/services/conditions/conditionsThunks';
 import { createAppStore, type AppStore } from '../src/services/store/createAppStore';
@@ -44,4 +45,8 @@ export function changeSessionWeather(store: AppStore, changes: Partial<Condition
   store.dispatch(prepareWeatherChange('session'));
   store.dispatch(changeConditions('weatherChange', changes));
   store.dispatch(confirmWeatherChange());
+}
+
+export function tickEachMinute({ clock }: FakeServices, minuteCount: number) {
+  for (let minute = 0; minute < minuteCount; minute += 1) clock.advanceTime(MINUTE_MS);
 }

@@ -1,6 +1,9 @@
 import type { FakeServices } from '../dev/fakes/createFakeServices';
 import { formatClockTime } from '../src/services/clock/formatTime';
 
+/** The alerts of a session that starts at `SAMPLE_NOW_MS` in `LIGHT_SNOW`. */
+export const DEFAULT_ALERTS = ['initial 06:02', 'last 06:05', 'expiry 06:07'];
+
 /** Returns for example ["initial 06:02", "last 06:05"], in UTC. */
 export function listPendingAlerts({ alerts }: FakeServices) {
   return [...alerts.pendingAlerts]

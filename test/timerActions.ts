@@ -6,9 +6,6 @@ import { MINUTE_MS } from '../src/services/clock/Clock';
 import { advanceClock, renderApp, type TestAppOptions } from './renderApp';
 import { pressControl } from './userActions';
 
-/** The alerts of `renderRunningTimer` with its default options. */
-export const DEFAULT_ALERTS = ['initial 06:02', 'last 06:05', 'expiry 06:07'];
-
 export function getTimerRing() {
   return within(screen.getByRole('timer'));
 }

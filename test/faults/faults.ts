@@ -16,7 +16,7 @@ export function hangCall() {
 /** Replacements for an asynchronous service method, as rows for `describe.each`. */
 export const ASYNC_FAULTS = [
   ['rejects', rejectCall],
-  ['never answers', hangCall],
+  ['never responds', hangCall],
 ] as const;
 
 /** Launches in light snow, after replacing `methods` on the service `serviceName`. */

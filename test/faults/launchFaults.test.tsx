@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { restartApp } from '../renderApp';
-import { listPendingAlerts } from '../serviceOutputs';
-import { advanceMinutes, DEFAULT_ALERTS, renderRunningTimer } from '../timerActions';
+import { DEFAULT_ALERTS, listPendingAlerts } from '../serviceOutputs';
+import { advanceMinutes, renderRunningTimer } from '../timerActions';
 import { throwError } from './faults';
 
 /** Starts a timer, and launches again with a method that throws. */

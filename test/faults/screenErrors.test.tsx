@@ -4,8 +4,8 @@ import * as brandSheetModule from '../../src/screens/holdover/BrandSheet';
 import * as metarScreenModule from '../../src/screens/metar/MetarScreen';
 import * as snowtamTabModule from '../../src/screens/snowtam/SnowtamTab';
 import * as timerRingModule from '../../src/screens/timer/TimerRing';
-import { listPendingAlerts } from '../serviceOutputs';
-import { advanceMinutes, DEFAULT_ALERTS, getTimerRing, renderRunningTimer } from '../timerActions';
+import { DEFAULT_ALERTS, listPendingAlerts } from '../serviceOutputs';
+import { advanceMinutes, getTimerRing, renderRunningTimer } from '../timerActions';
 import { pressControl } from '../userActions';
 import { throwError } from './faults';
 

@@ -4,15 +4,9 @@ import { createHistoryRecords, SAMPLE_REPORTS } from '../../dev/fakes/sampleRunw
 import { CLIPBOARD_TIMEOUT_MS } from '../../src/screens/shared/useReadClipboard';
 import { SCHEDULER_TIMEOUT_MS } from '../../src/services/alerts/AlertScheduler';
 import { flushTimers } from '../renderApp';
-import { listPendingAlerts } from '../serviceOutputs';
+import { DEFAULT_ALERTS, listPendingAlerts } from '../serviceOutputs';
 import { openSettingsPage } from '../settingsActions';
-import {
-  advanceMinutes,
-  DEFAULT_ALERTS,
-  getTimerRing,
-  pressStartTimer,
-  renderRunningTimer,
-} from '../timerActions';
+import { advanceMinutes, getTimerRing, pressStartTimer, renderRunningTimer } from '../timerActions';
 import { enterText, pressControl } from '../userActions';
 import { ASYNC_FAULTS, hangCall, rejectCall, renderAppWithFault, throwError } from './faults';
 
@@ -78,8 +72,8 @@ describe.each(ASYNC_FAULTS)('a service that %s', (_description, faultyCall) => {
 describe('the clipboard', () => {
   it.each([
     ['rejects', 'SNOWTAM', 'tab', 'Report text', rejectCall, 0],
-    ['never answers', 'SNOWTAM', 'tab', 'Report text', hangCall, CLIPBOARD_TIMEOUT_MS],
-    ['never answers', 'Use METAR', 'button', 'METAR or SPECI', hangCall, CLIPBOARD_TIMEOUT_MS],
+    ['never responds', 'SNOWTAM', 'tab', 'Report text', hangCall, CLIPBOARD_TIMEOUT_MS],
+    ['never responds', 'Use METAR', 'button', 'METAR or SPECI', hangCall, CLIPBOARD_TIMEOUT_MS],
   ])('keeps typed text when it %s in %s', async (_description, name, role, inputLabel, readText, delayMs) => {
     await renderAppWithFault('clipboard', { readText });
     await pressControl(role, name);
@@ -110,7 +104,7 @@ describe('sharing a decode', () => {
     expect(screen.getByText(/^The report could not be shared/)).toBeOnTheScreen();
   });
 
-  it('can be repeated when it never answers', async () => {
+  it('can be repeated when it never responds', async () => {
     const shareText = jest.fn(hangCall);
     await shareDecode(shareText);
 
@@ -163,7 +157,7 @@ it.each([
   expect(getTimerRing().getByText('HOT EXPIRED')).toBeOnTheScreen();
 });
 
-describe('a link that never answers can be pressed again', () => {
+describe('a link that never responds can be pressed again', () => {
   it('for the source of the guidelines', async () => {
     const openUrl = jest.fn(hangCall);
     await renderAppWithFault('links', { openUrl });

@@ -4,9 +4,9 @@ import { createSampleRecords, LIGHT_SNOW } from '../../dev/fakes/sampleRecords';
 import { SAMPLE_REPORTS } from '../../dev/fakes/sampleRunwayReports';
 import { STORAGE_TIMEOUT_MS } from '../../src/services/storage/createOrderedStorage';
 import { flushTimers, renderApp, restartApp, type TestAppOptions } from '../renderApp';
-import { listPendingAlerts } from '../serviceOutputs';
+import { DEFAULT_ALERTS, listPendingAlerts } from '../serviceOutputs';
 import { createSampleTexts } from '../storedSample';
-import { DEFAULT_ALERTS, getTimerRing, openLog, pressStartTimer, renderRunningTimer } from '../timerActions';
+import { getTimerRing, openLog, pressStartTimer, renderRunningTimer } from '../timerActions';
 import { enterText, pressControl } from '../userActions';
 import { ASYNC_FAULTS, renderAppWithFault } from './faults';
 

@@ -1,6 +1,6 @@
 import { restartApp } from '../renderApp';
-import { listPendingAlerts } from '../serviceOutputs';
-import { advanceMinutes, DEFAULT_ALERTS, getTimerRing, renderRunningTimer } from '../timerActions';
+import { DEFAULT_ALERTS, listPendingAlerts } from '../serviceOutputs';
+import { advanceMinutes, getTimerRing, renderRunningTimer } from '../timerActions';
 import { pressControl } from '../userActions';
 
 describe('a time zone change while the app is closed', () => {

@@ -3,16 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { LIGHT_SNOW } from '../../dev/fakes/sampleRecords';
 import { getResultCard } from '../calculatorActions';
 import { renderApp, restartApp } from '../renderApp';
-import { listPendingAlerts } from '../serviceOutputs';
+import { DEFAULT_ALERTS, listPendingAlerts } from '../serviceOutputs';
 import { openSettingsPage, submitAircraft } from '../settingsActions';
 import { createSampleTexts, loadStoredData, SAMPLE_DATA_BY_KEY } from '../storedSample';
-import {
-  advanceMinutes,
-  DEFAULT_ALERTS,
-  openLog,
-  pressStartTimer,
-  renderRunningTimer,
-} from '../timerActions';
+import { advanceMinutes, openLog, pressStartTimer, renderRunningTimer } from '../timerActions';
 import { pressControl } from '../userActions';
 
 const NOTICE_TITLE = 'Saved data could not be read';
@@ -83,7 +77,7 @@ describe.each(CORRUPTIONS)('a value that is %s', (_description, corruptText) => 
     expect(screen.getByRole('button', { name: /^BTV,/ })).toBeOnTheScreen();
   });
 
-  it.each(Object.keys(SAMPLE_DATA_BY_KEY))('costs no other value: %s', async (key) => {
+  it.each(Object.keys(SAMPLE_DATA_BY_KEY))('leaves every other value unchanged: %s', async (key) => {
     const dataByKey = await loadStoredData(createCorruptTexts(key, corruptText));
 
     expect({ ...dataByKey, [key]: null }).toEqual({ ...SAMPLE_DATA_BY_KEY, [key]: null });

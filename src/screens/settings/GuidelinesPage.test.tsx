@@ -64,7 +64,7 @@ it.each([
 
 it.each([
   ['rejects', () => Promise.reject(new Error('Simulated failure'))],
-  ['never answers', () => new Promise<boolean>(() => undefined)],
+  ['never responds', () => new Promise<boolean>(() => undefined)],
 ])('reports a failure when the network status %s', async (_description, isOnline) => {
   const services = await openGuidelines();
   services.network.isOnline = isOnline;

@@ -5,7 +5,7 @@ import { LIGHT_SNOW, SAMPLE_NOW_MS } from '../../../dev/fakes/sampleRecords';
 import { flushTimers } from '../../../test/renderApp';
 import { listOutputs } from '../../../test/serviceOutputs';
 import { advanceMinutes, getTimerRing, renderRunningTimer } from '../../../test/timerActions';
-import { pressControl } from '../../../test/userActions';
+import { pressControl, TRANSITION_DURATION_MS } from '../../../test/userActions';
 import { getStatusFill, LIGHT_THEME } from '../../components/theme/tokens';
 import { SCHEDULER_TIMEOUT_MS } from '../../services/alerts/AlertScheduler';
 import { MINUTE_MS } from '../../services/clock/Clock';
@@ -125,7 +125,7 @@ describe('alerts', () => {
     await pressControl('button', /^Notes/);
 
     act(() => services.alerts.pressAlert());
-    await flushTimers(600);
+    await flushTimers(TRANSITION_DURATION_MS);
 
     expect(screen.getByRole('timer')).toBeOnTheScreen();
   });

@@ -4,14 +4,12 @@ import {
   launchRunningStore,
   launchStore,
 } from '../../../test/launchStore';
-import { listPendingAlerts } from '../../../test/serviceOutputs';
+import { DEFAULT_ALERTS, listPendingAlerts } from '../../../test/serviceOutputs';
 import { MINUTE_MS, SECOND_MS } from '../clock/Clock';
 import { updateSettings } from '../settings/settingsSlice';
 import { stopSession } from '../timer/timerSlice';
 import { SCHEDULER_TIMEOUT_MS } from './AlertScheduler';
 import { RETRY_DELAY_MS } from './monitorAlerts';
-
-const EXPECTED_ALERTS = ['initial 06:02', 'last 06:05', 'expiry 06:07'];
 
 const createPendingPromise = () => new Promise<never>(() => undefined);
 
@@ -68,7 +66,7 @@ describe('reconciliation', () => {
     services.lifecycle.returnToForeground();
     await flushPromises();
 
-    expect(listPendingAlerts(services)).toEqual(EXPECTED_ALERTS);
+    expect(listPendingAlerts(services)).toEqual(DEFAULT_ALERTS);
   });
 
   it('neither removes nor repeats a delivered warning', async () => {
@@ -79,7 +77,7 @@ describe('reconciliation', () => {
     await flushPromises();
 
     expect(services.alerts.deliveredAlerts).toMatchObject([{ level: 'initial' }]);
-    expect(listPendingAlerts(services)).toEqual(EXPECTED_ALERTS.slice(1));
+    expect(listPendingAlerts(services)).toEqual(DEFAULT_ALERTS.slice(1));
   });
 
   it('keeps the alerts of an unreadable session, also on return to the foreground', async () => {
@@ -91,7 +89,7 @@ describe('reconciliation', () => {
     services.lifecycle.returnToForeground();
     await flushPromises();
 
-    expect(listPendingAlerts(services)).toEqual(EXPECTED_ALERTS);
+    expect(listPendingAlerts(services)).toEqual(DEFAULT_ALERTS);
   });
 });
 
@@ -105,7 +103,7 @@ describe('scheduler faults', () => {
 
       await jest.advanceTimersByTimeAsync(2 * SCHEDULER_TIMEOUT_MS);
 
-      expect(listPendingAlerts(services)).toEqual(EXPECTED_ALERTS);
+      expect(listPendingAlerts(services)).toEqual(DEFAULT_ALERTS);
       expect(store.getState().alerts.status).toBe('failed');
     },
   );
@@ -116,7 +114,7 @@ describe('scheduler faults', () => {
 
     await launchRunningStore(services);
 
-    expect(listPendingAlerts(services)).toEqual(EXPECTED_ALERTS);
+    expect(listPendingAlerts(services)).toEqual(DEFAULT_ALERTS);
   });
 
   it('retries a rejected cancellation', async () => {

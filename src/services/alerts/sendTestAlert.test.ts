@@ -4,11 +4,9 @@ import {
   launchRunningStore,
   launchStore,
 } from '../../../test/launchStore';
-import { listPendingAlerts } from '../../../test/serviceOutputs';
+import { DEFAULT_ALERTS, listPendingAlerts } from '../../../test/serviceOutputs';
 import { SCHEDULER_TIMEOUT_MS } from './AlertScheduler';
 import { sendTestAlert } from './sendTestAlert';
-
-const EXPECTED_ALERTS = ['initial 06:02', 'last 06:05', 'expiry 06:07'];
 
 describe('test alert', () => {
   it.each([
@@ -28,13 +26,13 @@ describe('test alert', () => {
     expect(await outcome).toBe(expected);
   });
 
-  it('survives a reconciliation', async () => {
+  it('stays scheduled after a reconciliation', async () => {
     const { services, store } = await launchRunningStore();
     await store.dispatch(sendTestAlert());
 
     services.lifecycle.returnToForeground();
     await flushPromises();
 
-    expect(listPendingAlerts(services)).toEqual(['expiry 05:12', ...EXPECTED_ALERTS]);
+    expect(listPendingAlerts(services)).toEqual(['expiry 05:12', ...DEFAULT_ALERTS]);
   });
 });

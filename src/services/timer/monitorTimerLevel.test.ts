@@ -1,13 +1,9 @@
 import { AccessibilityInfo } from 'react-native';
 
-import { launchRunningStore } from '../../../test/launchStore';
+import { launchRunningStore, tickEachMinute } from '../../../test/launchStore';
 import { listOutputs } from '../../../test/serviceOutputs';
 import { MINUTE_MS } from '../clock/Clock';
 import { updateSettings } from '../settings/settingsSlice';
-
-function tickEachMinute({ clock }, minuteCount: number) {
-  for (let minute = 0; minute < minuteCount; minute += 1) clock.advanceTime(MINUTE_MS);
-}
 
 describe('level change', () => {
   it('is announced once per level, and a tick is not', async () => {

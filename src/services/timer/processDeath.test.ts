@@ -6,7 +6,7 @@ import {
   launchRunningStore,
   launchStore,
 } from '../../../test/launchStore';
-import { listPendingAlerts } from '../../../test/serviceOutputs';
+import { DEFAULT_ALERTS, listPendingAlerts } from '../../../test/serviceOutputs';
 import { MINUTE_MS } from '../clock/Clock';
 import { selectLogEntries } from './log/logSlice';
 import { loadLog } from './log/logThunks';
@@ -20,7 +20,7 @@ const NO_SESSION = { runningId: undefined, loggedIds: [], alerts: [] };
 const RUNNING = {
   runningId: 'first',
   loggedIds: [],
-  alerts: ['initial 06:02', 'last 06:05', 'expiry 06:07'],
+  alerts: DEFAULT_ALERTS,
 };
 const MOVED = { ...RUNNING, alerts: ['initial 05:57', 'last 06:00', 'expiry 06:02'] };
 const SHORTENED = { ...RUNNING, alerts: ['initial 05:42', 'last 05:45', 'expiry 05:47'] };

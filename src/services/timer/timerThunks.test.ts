@@ -5,16 +5,13 @@ import {
   flushPromises,
   launchRunningStore,
   launchStore,
+  tickEachMinute,
 } from '../../../test/launchStore';
 import { MINUTE_MS } from '../clock/Clock';
 import { updateSettings } from '../settings/settingsSlice';
 import { confirmWeatherChange, startTimer } from './timerThunks';
 
 const MODERATE = { intensitySource: { kind: 'chosen', intensity: 'moderate' } } as const;
-
-function tickEachMinute({ clock }, minuteCount: number) {
-  for (let minute = 0; minute < minuteCount; minute += 1) clock.advanceTime(MINUTE_MS);
-}
 
 describe('session', () => {
   it('does not start without an entitlement', async () => {

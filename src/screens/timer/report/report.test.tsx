@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { ASYNC_FAULTS } from '../../../../test/faults/faults';
 import { flushTimers } from '../../../../test/renderApp';
 import { renderRunningTimer } from '../../../../test/timerActions';
 import { enterText, pressControl } from '../../../../test/userActions';
@@ -54,10 +55,7 @@ describe('report', () => {
     expect(await services.clipboard.readText()).toContain('Authority: FAA');
   });
 
-  it.each([
-    ['rejects', () => Promise.reject(new Error('Simulated failure'))],
-    ['never responds', () => new Promise(() => undefined)],
-  ])('reports the failure when the mail service %s', async (_fault, openComposer) => {
+  it.each(ASYNC_FAULTS)('reports the failure when the mail service %s', async (_fault, openComposer) => {
     const services = await renderRunningTimer();
     services.mail.openComposer = openComposer;
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { LIGHT_SNOW } from '../../../../dev/fakes/sampleRecords';
 import { flushTimers, renderApp } from '../../../../test/renderApp';
-import { listPendingAlerts } from '../../../../test/serviceOutputs';
+import { DEFAULT_ALERTS, listPendingAlerts } from '../../../../test/serviceOutputs';
 import {
   advanceMinutes,
   getTimerRing,
@@ -111,7 +111,7 @@ describe('start', () => {
 
   it.each([
     ['Replace timer', ['initial 06:12', 'last 06:15', 'expiry 06:17']],
-    ['Keep running timer', ['initial 06:02', 'last 06:05', 'expiry 06:07']],
+    ['Keep running timer', DEFAULT_ALERTS],
   ])('asks before a second session, and follows "%s"', async (answer, expectedAlerts) => {
     const services = await renderRunningTimer();
     await advanceMinutes(services, 10);
