@@ -29,7 +29,7 @@ export function TemperatureCard({ target }: { target: ConditionsTarget }): React
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   function stepDegrees(direction: 1 | -1): void {
-    // Setting an unchanged state can cost a second commit.
+    // Setting an unchanged state can cause a second commit.
     if (isTyping) setIsTyping(false);
     if (errorMessage !== null) setErrorMessage(null);
     dispatch(stepConditionsTemperature(target, direction));

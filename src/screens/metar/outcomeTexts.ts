@@ -8,6 +8,7 @@ import {
 import { formatVisibility } from '../../services/holdover/visibilityRange';
 import { getHeavierIntensity, isIcePelletWeather, isSnowWeather } from '../../services/holdover/weather';
 import { formatWeather, INTENSITY_LABELS, WEATHER_LABELS } from '../../services/holdover/weatherLabels';
+import { isLiquid } from '../../services/metar/classifyWeather';
 import type { MetarReport } from '../../services/metar/decodeMetar';
 import type { MetarCaution } from '../../services/metar/getMetarCautions';
 import type {
@@ -81,9 +82,7 @@ function explainPellets({ precipitation }: MetarReport, weather: Weather): strin
 }
 
 function explainHeavyRain({ precipitation }: MetarReport, weather: Weather): string | null {
-  const hasHeavyRain = precipitation.some(
-    ({ code, intensity }) => (code === 'RA' || code === 'DZ') && intensity === 'heavy',
-  );
+  const hasHeavyRain = precipitation.some(({ code, intensity }) => isLiquid(code) && intensity === 'heavy');
   return weather === 'otherMixture' && hasHeavyRain ? 'No table covers heavy rain or drizzle.' : null;
 }
 

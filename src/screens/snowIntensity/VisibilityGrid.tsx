@@ -35,13 +35,13 @@ interface IntensityRowProps {
   highlightedIndex: number;
 }
 
-function useTextVariant(): TextVariant {
-  return useLayout().isTablet ? 'body' : 'small';
+function getTextVariant(isTablet: boolean): TextVariant {
+  return isTablet ? 'body' : 'small';
 }
 
 function HeaderRow({ table, lightings }: HeaderRowProps): ReactElement {
   const styles = useStyles();
-  const textVariant = useTextVariant();
+  const textVariant = getTextVariant(useLayout().isTablet);
   const bands = getVisibilityBands(table);
   return (
     <View aria-hidden style={styles.header}>
@@ -71,9 +71,9 @@ function IntensityRow({
   highlightedIndex,
 }: IntensityRowProps): ReactElement {
   const styles = useStyles();
-  const textVariant = useTextVariant();
   const getSelectionStyle = useSelectionStyle();
   const { isTablet } = useLayout();
+  const textVariant = getTextVariant(isTablet);
   const limitText = `${isOpenEnded ? '>' : '≤'}\u00a0${formatVisibility(limit)}`;
   return (
     <View style={styles.row}>

@@ -1,4 +1,4 @@
-/** For events that the app can work without: an exception from `subscribe` must not cost the pilot the timer. */
+/** For optional events. If `subscribe` throws, the caller continues with an unsubscribe function that does nothing. */
 export function subscribeIfAvailable(subscribe: () => () => void): () => void {
   try {
     return subscribe();

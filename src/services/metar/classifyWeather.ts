@@ -31,7 +31,7 @@ const WEATHER_BY_CODES: Partial<Record<string, Weather>> = {
 
 const FREEZING_CODES: Partial<Record<PrecipitationCode, PrecipitationCode>> = { RA: 'FZRA', DZ: 'FZDZ' };
 
-function isLiquid(code: PrecipitationCode): boolean {
+export function isLiquid(code: PrecipitationCode): boolean {
   return code in FREEZING_CODES;
 }
 
